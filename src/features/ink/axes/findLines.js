@@ -1,0 +1,66 @@
+// Finds the long straight lines of a region: axes, frame, grid, and the edges of panel and page.
+import { composeMatrices, createScaling, createTranslation } from '../../measure/matrix';
+import { computeDetailScale, transposeProjection } from './profiles';
+import { refineLine } from './refineLine';
+import { measureLength, measureMaxOffset } from './segment';
+import { traceLines } from './traceLines';
+
+// The overview is the region at half the detail scale, where a faint grid line is still visible.
+export const OVERVIEW_REDUCTION = 0.5;
+export const OVERVIEW_STROKE_RADIUS_PX = 2;
+
+// Slightly over 45°, so that the two directions of tracing overlap.
+const MAX_SLOPE = 1.1;
+// Of the region's shorter side. Excludes words and most legend boxes.
+const MIN_LENGTH_FRACTION = 0.2;
+// Bounds the time spent on graph paper. For each direction of tracing.
+const MAX_LINE_COUNT = 14;
+// Lines closer than this, in overview pixels, are responses to the same ink.
+const DUPLICATE_DISTANCE_PX = 4;
+// Above this contrast all strokes rank alike, so that a bold data line does not outrank an axis.
+const SATURATING_CONTRAST = 30;
+// An edge is more often the page's or a shadow's than the plot's.
+const EDGE_STRENGTH = 0.35;
+
+/** Returns how much `line` looks like an axis. The unit is the pixel of a solid, dark stroke. */
+export function scoreLine(line) {
+  const strength =
+    line.kind === 'edge' ? EDGE_STRENGTH : Math.min(1, line.contrast / SATURATING_CONTRAST) ** 0.25;
+  return measureLength(line) * line.coverage * strength;
+}
+
+function selectDistinctLines(lines, minDistancePx) {
+  const selected = [];
+  for (const line of [...lines].sort((first, second) => scoreLine(second) - scoreLine(first))) {
+    if (selected.length === MAX_LINE_COUNT) {
+      break;
+    }
+    if (selected.every(other => measureMaxOffset(other, line) > minDistancePx)) {
+      selected.push(line);
+    }
+  }
+  return selected;
+}
+
+/**
+ * Returns the refined lines in `region` = {x, y, w, h} that are within about 45° of `direction`,
+ * 'horizontal' or 'vertical'.
+ */
+export function findLines(bitmap, region, direction) {
+  const detailScale = computeDetailScale(region.w, region.h);
+  const scale = OVERVIEW_REDUCTION * detailScale;
+  const overview = {
+    matrix: composeMatrices(createTranslation(-region.x, -region.y), createScaling(scale)),
+    width: Math.max(1, Math.floor(region.w * scale)),
+    height: Math.max(1, Math.floor(region.h * scale)),
+  };
+  const projection = direction === 'horizontal' ? overview : transposeProjection(overview);
+  const lines = traceLines(bitmap, projection, {
+    strokeRadius: OVERVIEW_STROKE_RADIUS_PX,
+    maxSlope: MAX_SLOPE,
+    minWidth: MIN_LENGTH_FRACTION * Math.min(overview.width, overview.height),
+  });
+  return selectDistinctLines(lines, DUPLICATE_DISTANCE_PX / scale)
+    .map(line => refineLine(bitmap, line, detailScale))
+    .filter(line => line !== null);
+}

@@ -1,0 +1,74 @@
+import { computeMedian, findMaxBy } from '../statistics';
+import { LineFit } from './lineFit';
+import { RESPONSE_FILTERS, findPeaks } from './peaks';
+import {
+  DETAIL_STROKE_RADIUS_PX,
+  createStripProjection,
+  readProfiles,
+  unprojectSegment,
+} from './profiles';
+
+// Lengths are in pixels at the detail scale.
+const BAND_WIDTH_PX = 12;
+// The largest error of a traced line.
+const SEARCH_RADIUS_PX = 3;
+const STRIP_HALF_HEIGHT_PX = SEARCH_RADIUS_PX + 2 * DETAIL_STROKE_RADIUS_PX + 1;
+const MIN_SAMPLE_COUNT = 6;
+// Samples beyond this multiple of the median residual are displaced by ticks, markers or curves.
+const OUTLIER_MULTIPLIER = 3;
+const REFIT_COUNT = 3;
+// The median residual of a straight line: noise, plus the bow that a lens gives to a long one.
+const MAX_NOISE_RESIDUAL_PX = 0.2;
+const MAX_BOW_FRACTION = 0.0004;
+
+function measureResidual(fit, { x, y }) {
+  return Math.abs(y - fit.predictY(x));
+}
+
+function measureMedianResidual(fit, samples) {
+  return computeMedian(samples.map(sample => measureResidual(fit, sample)));
+}
+
+function refitWithoutOutliers(fit, samples) {
+  const limit = OUTLIER_MULTIPLIER * measureMedianResidual(fit, samples);
+  return new LineFit(samples.filter(sample => measureResidual(fit, sample) <= limit));
+}
+
+function sampleLine(profiles, { kind, polarity }) {
+  return profiles.flatMap((profile, band) => {
+    const response = RESPONSE_FILTERS[kind](profile, DETAIL_STROKE_RADIUS_PX);
+    const peaks = findPeaks(response, { threshold: 0, radius: DETAIL_STROKE_RADIUS_PX }).filter(
+      peak =>
+        peak.polarity === polarity &&
+        Math.abs(peak.position - STRIP_HALF_HEIGHT_PX) <= SEARCH_RADIUS_PX,
+    );
+    const strongest = findMaxBy(peaks, peak => peak.contrast);
+    return strongest ? [{ x: (band + 0.5) * BAND_WIDTH_PX, y: strongest.position }] : [];
+  });
+}
+
+/**
+ * Measures a traced `line` again at the detail `scale`. Returns it with sub-pixel endpoints and its
+ * median `residualPx`, or null if it is not straight.
+ */
+export function refineLine(bitmap, line, scale) {
+  const strip = createStripProjection(line, { scale, halfHeight: STRIP_HALF_HEIGHT_PX });
+  const samples = sampleLine(readProfiles(bitmap, strip, BAND_WIDTH_PX), line);
+  if (samples.length < MIN_SAMPLE_COUNT) {
+    return null;
+  }
+  let fit = new LineFit(samples);
+  for (let iteration = 0; iteration < REFIT_COUNT; iteration++) {
+    fit = refitWithoutOutliers(fit, samples);
+  }
+  const residual = measureMedianResidual(fit, samples);
+  if (residual > MAX_NOISE_RESIDUAL_PX + MAX_BOW_FRACTION * strip.width) {
+    return null;
+  }
+  return unprojectSegment(strip, {
+    ...line,
+    start: [0, fit.predictY(0)],
+    end: [strip.width, fit.predictY(strip.width)],
+    residualPx: residual / scale,
+  });
+}

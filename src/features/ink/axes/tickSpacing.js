@@ -1,0 +1,115 @@
+// Recovers the perspective along an axis from its ticks, which are regular on the page.
+import { computeMean, findMaxBy } from '../statistics';
+import { LineFit } from './lineFit';
+
+const LOG_INTERVALS = [1, 2, 3, 4, 5, 6, 7, 8, 9].map(digit => Math.log10((digit + 1) / digit));
+
+function listRotations(values) {
+  return values.map((_, index) => [...values.slice(index), ...values.slice(0, index)]);
+}
+
+// The repeating intervals between ticks: even, or a decade from any digit in either direction.
+// Even spacing is first so that it wins a tie.
+const INTERVAL_PATTERNS = [
+  [1],
+  ...listRotations(LOG_INTERVALS),
+  ...listRotations([...LOG_INTERVALS].reverse()),
+];
+
+// Three ticks fit any perspective, so a fourth is needed to confirm it.
+const MIN_MATCH_COUNT = 4;
+// Of the axis. A shorter run of ticks extrapolates poorly.
+const MIN_SPAN_FRACTION = 0.5;
+// A run starts from two of the first ticks; the others among them may be stray marks.
+const SEED_TICK_COUNT = 7;
+// How far a tick may be from its extrapolated position, as a fraction of the interval.
+const MATCH_TOLERANCE = 0.15;
+// Blur merges the last minor ticks of a decade.
+const MAX_CONSECUTIVE_MISSES = 3;
+
+/**
+ * Fits position = (slope × value + intercept) / (1 + curvature × value) to `matches` by least
+ * squares. Returns the residuals and the convergence, which is 1 / the position of infinite values.
+ */
+function fitProjection(matches) {
+  const fitAgainstValue = getY =>
+    new LineFit(matches.map(match => ({ x: match.value, y: getY(match) })));
+  // position + curvature × value × position is linear in value: remove the linear part of each
+  // term, and regress one remainder on the other.
+  const positionFit = fitAgainstValue(({ position }) => position);
+  const productFit = fitAgainstValue(({ position, value }) => position * value);
+  const remainders = matches.map(({ position, value }) => ({
+    x: position * value - productFit.predictY(value),
+    y: position - positionFit.predictY(value),
+  }));
+  const curvature = -new LineFit(remainders).slope;
+  return {
+    convergence: curvature / (positionFit.slope + curvature * productFit.slope),
+    residuals: remainders.map(({ x, y }) => Math.abs(y + curvature * x)),
+  };
+}
+
+/** Assigns values to the ticks that continue `intervals` from the two ticks at `seedIndices`. */
+function matchPattern(positions, intervals, [firstIndex, secondIndex]) {
+  const matches = [
+    { position: positions[firstIndex], value: 0, step: 0 },
+    { position: positions[secondIndex], value: intervals[0], step: 1 },
+  ];
+  let index = secondIndex;
+  let last = matches[1];
+  let { value } = last;
+  for (let step = 2; step - last.step <= MAX_CONSECUTIVE_MISSES + 1; step++) {
+    const interval = intervals[(step - 1) % intervals.length];
+    value += interval;
+    const earlier = matches[Math.max(0, matches.length - 1 - intervals.length)];
+    const localScale = (last.position - earlier.position) / (last.value - earlier.value);
+    const expected = last.position + localScale * (value - last.value);
+    while (Math.abs(positions[index + 1] - expected) < Math.abs(positions[index] - expected)) {
+      index += 1;
+    }
+    if (Math.abs(positions[index] - expected) <= MATCH_TOLERANCE * localScale * interval) {
+      last = { position: positions[index], value, step };
+      matches.push(last);
+    }
+  }
+  return matches;
+}
+
+/** Drops the worst of `matches` until the rest fit. Returns { convergence, score } or null. */
+function evaluateMatches(matches, tolerance) {
+  const first = matches[0];
+  const last = matches[matches.length - 1];
+  const missCount = last.step - first.step + 1 - matches.length;
+  const score = matches.length - missCount;
+  if (score < MIN_MATCH_COUNT || last.position - first.position < MIN_SPAN_FRACTION) {
+    return null;
+  }
+  const { convergence, residuals } = fitProjection(matches);
+  const maxResidual = Math.max(...residuals);
+  if (maxResidual <= tolerance) {
+    return { convergence, score: score - computeMean(residuals) / tolerance };
+  }
+  return evaluateMatches(
+    matches.filter((_, index) => residuals[index] < maxResidual),
+    tolerance,
+  );
+}
+
+/**
+ * Returns the convergence (1 / the position of the vanishing point) under which the ticks at the
+ * ascending `positions` are evenly or logarithmically spaced, or null if there is none. Positions
+ * and `tolerance` are fractions of the axis.
+ */
+export function estimateTickConvergence(positions, { tolerance, maxConvergence }) {
+  const seedCount = Math.min(SEED_TICK_COUNT, positions.length);
+  const fits = [];
+  for (const intervals of INTERVAL_PATTERNS) {
+    for (let first = 0; first < seedCount; first++) {
+      for (let second = first + 1; second < seedCount; second++) {
+        fits.push(evaluateMatches(matchPattern(positions, intervals, [first, second]), tolerance));
+      }
+    }
+  }
+  const plausibleFits = fits.filter(fit => fit && Math.abs(fit.convergence) <= maxConvergence);
+  return findMaxBy(plausibleFits, fit => fit.score)?.convergence ?? null;
+}
