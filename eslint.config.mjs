@@ -25,9 +25,11 @@ const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**'];
 // The globals that React Native provides under Hermes and that the app uses.
 const HERMES_GLOBALS = {
   cancelAnimationFrame: 'readonly',
+  clearInterval: 'readonly',
   clearTimeout: 'readonly',
   console: 'readonly',
   requestAnimationFrame: 'readonly',
+  setInterval: 'readonly',
   setTimeout: 'readonly',
 };
 
