@@ -1,0 +1,8 @@
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+/** The platform's indicator, which keeps turning while JavaScript is busy. */
+export function Spinner({ label, ...props }) {
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-label={label} color={colors.primary} {...props} />;
+}
