@@ -1,4 +1,4 @@
-import { IDENTITY_MATRIX } from '../measure/matrix';
+import { createScaling } from '../measure/matrix';
 
 // Values of react-native-skia's enums, which cannot be imported without its native module.
 const ALPHA_TYPE_UNPREMULTIPLIED = 3;
@@ -58,6 +58,10 @@ function createBitmap(Skia, image) {
       return { width, height, data };
     },
 
+    /** Returns the projected bitmap, which the caller disposes of. */
+    projectCopy: projection =>
+      createBitmap(Skia, convertSurfaceToImage(drawProjection(Skia, image, projection))),
+
     /**
      * Returns the projected bitmap and disposes of this one before the snapshot is taken, so that
      * no more than two full-size bitmaps exist at once.
@@ -80,17 +84,20 @@ function createBitmap(Skia, image) {
 }
 
 /**
- * Decodes Skia `data`, upright and on white, and disposes of it. Returns null if it is not an image.
- * On a phone Skia decodes lazily and would decode a large image again for every patch, so the
- * pixels are drawn into a raster image once.
+ * Decodes Skia `data`, upright, on white and reduced to at most `maxSidePx`, and disposes of it.
+ * Returns null if it is not an image. On a phone Skia decodes lazily and would decode a large image
+ * again for every patch, so the pixels are drawn into a raster image once.
  */
-export function decodeBitmap(Skia, data) {
+export function decodeBitmap(Skia, data, maxSidePx = Infinity) {
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!image) {
     return null;
   }
   const encoded = createBitmap(Skia, image);
-  const { width, height } = encoded;
-  return encoded.projectAndDispose({ matrix: IDENTITY_MATRIX, width, height });
+  const scale = Math.min(1, maxSidePx / Math.max(encoded.width, encoded.height));
+  const width = Math.max(1, Math.round(encoded.width * scale));
+  const height = Math.max(1, Math.round(encoded.height * scale));
+  const matrix = createScaling(width / encoded.width, height / encoded.height);
+  return { ...encoded.projectAndDispose({ matrix, width, height }), isReduced: scale < 1 };
 }
