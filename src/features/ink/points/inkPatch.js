@@ -1,0 +1,113 @@
+// A small resampled square of the working image, reduced to its contrast with the paper. Patch
+// coordinates {column, row} are in samples, with sample centres at whole numbers.
+import { composeMatrices, createScaling, createTranslation } from '../../measure/matrix';
+import { computeMedian } from '../statistics';
+
+export const PATCH_RADIUS = 28;
+export const PATCH_SIZE = 2 * PATCH_RADIUS + 1;
+export const SAMPLE_COUNT = PATCH_SIZE * PATCH_SIZE;
+
+// Close to luma, which JPEG stores at full resolution, with enough blue to see yellow on white.
+const CHANNEL_WEIGHTS = [0.3, 0.5, 0.2];
+
+// Per channel, the weighted magnitude of each difference in level from -255 to 255.
+const DIFFERENCE_TABLES = CHANNEL_WEIGHTS.map(weight =>
+  Uint8ClampedArray.from({ length: 511 }, (_, index) => weight * Math.abs(index - 255)),
+);
+
+// Coprime with PATCH_SIZE, so that the paper is sampled evenly over all rows and columns.
+const PAPER_SAMPLE_STRIDE = 25;
+const PAPER_SAMPLE_OFFSETS = Array.from(
+  { length: Math.floor(SAMPLE_COUNT / PAPER_SAMPLE_STRIDE) },
+  (_, index) => 4 * index * PAPER_SAMPLE_STRIDE,
+);
+
+// Contrast (0 to 255) below which a sample is sensor or JPEG noise.
+const MIN_INK_CONTRAST = 14;
+
+// Ink ends where its contrast falls to this fraction of a neighbour's: just under half, so that a
+// line centred between two samples keeps both.
+const INK_EDGE_FRACTION = 0.45;
+
+function estimatePaperColor(data) {
+  return CHANNEL_WEIGHTS.map((_, channel) =>
+    computeMedian(PAPER_SAMPLE_OFFSETS.map(offset => data[offset + channel])),
+  );
+}
+
+function computeContrast(data, paperColor) {
+  const [reds, greens, blues] = paperColor.map((paperLevel, channel) =>
+    DIFFERENCE_TABLES[channel].subarray(255 - paperLevel),
+  );
+  const contrast = new Uint8ClampedArray(SAMPLE_COUNT);
+  for (let index = 0, offset = 0; index < SAMPLE_COUNT; index++, offset += 4) {
+    contrast[index] = reds[data[offset]] + greens[data[offset + 1]] + blues[data[offset + 2]];
+  }
+  return contrast;
+}
+
+function packInkBits(contrast) {
+  const inkBits = new Int32Array(SAMPLE_COUNT);
+  const twoRows = 2 * PATCH_SIZE;
+  let bits = 0;
+  for (let index = SAMPLE_COUNT - twoRows - 1; index >= twoRows; index--) {
+    bits <<= 1;
+    if (contrast[index] >= MIN_INK_CONTRAST) {
+      const limit = (contrast[index] / INK_EDGE_FRACTION) | 0;
+      if (
+        contrast[index - 2] < limit &&
+        contrast[index + 2] < limit &&
+        contrast[index - twoRows] < limit &&
+        contrast[index + twoRows] < limit &&
+        contrast[index - 1] < limit &&
+        contrast[index + 1] < limit &&
+        contrast[index - PATCH_SIZE] < limit &&
+        contrast[index + PATCH_SIZE] < limit
+      ) {
+        bits |= 1;
+      }
+    }
+    inkBits[index] = bits;
+  }
+  return inkBits;
+}
+
+/**
+ * Reads the patch around the working point `center`. `contrast` is each sample's unsigned
+ * difference from the paper, so dark figures need no special case. Bit k of `inkBits[index]` is set
+ * if sample `index + k` is ink, which lets one bitwise operation test 32 positions.
+ */
+export function readInkPatch(bitmap, center, sampleSizePx) {
+  const matrix = composeMatrices(
+    createTranslation(-center.px, -center.py),
+    createScaling(1 / sampleSizePx),
+    createTranslation(PATCH_SIZE / 2, PATCH_SIZE / 2),
+  );
+  const { data } = bitmap.readPatch({ matrix, width: PATCH_SIZE, height: PATCH_SIZE });
+  const paperColor = estimatePaperColor(data);
+  const contrast = computeContrast(data, paperColor);
+  return { center, sampleSizePx, data, paperColor, contrast, inkBits: packInkBits(contrast) };
+}
+
+/** Returns the index of the sample nearest to a position inside the patch. */
+export function getSampleIndex(column, row) {
+  return Math.round(row) * PATCH_SIZE + Math.round(column);
+}
+
+export function toWorkingPoint({ center, sampleSizePx }, { column, row }) {
+  return {
+    px: center.px + (column - PATCH_RADIUS) * sampleSizePx,
+    py: center.py + (row - PATCH_RADIUS) * sampleSizePx,
+  };
+}
+
+export function toPatchPosition({ center, sampleSizePx }, { px, py }) {
+  return {
+    column: PATCH_RADIUS + (px - center.px) / sampleSizePx,
+    row: PATCH_RADIUS + (py - center.py) / sampleSizePx,
+  };
+}
+
+export function measureDistancePx(first, second) {
+  return Math.hypot(first.px - second.px, first.py - second.py);
+}
