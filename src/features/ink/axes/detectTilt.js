@@ -1,7 +1,7 @@
 import { toRadians } from '../../measure/matrix';
 import { findMaxBy } from '../statistics';
 import { findLineNear } from './findLineNear';
-import { computeDetailScale } from './profiles';
+import { computeDetailScale } from './scales';
 import { measureLength, measureSkewDeg, measureTiltDeg } from './segment';
 
 // A tilt is reported when it moves a value by more than this fraction of its axis's span.

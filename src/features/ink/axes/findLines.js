@@ -1,13 +1,10 @@
 // Finds the long straight lines of a region: axes, frame, grid, and the edges of panel and page.
 import { composeMatrices, createScaling, createTranslation } from '../../measure/matrix';
-import { computeDetailScale, transposeProjection } from './profiles';
+import { transposeProjection } from './profiles';
 import { refineLine } from './refineLine';
+import { OVERVIEW_REDUCTION, computeDetailScale } from './scales';
 import { measureLength, measureMaxOffset } from './segment';
 import { traceLines } from './traceLines';
-
-// The overview is the region at half the detail scale, where a faint grid line is still visible.
-export const OVERVIEW_REDUCTION = 0.5;
-export const OVERVIEW_STROKE_RADIUS_PX = 2;
 
 // Slightly over 45°, so that the two directions of tracing overlap.
 const MAX_SLOPE = 1.1;
@@ -56,7 +53,6 @@ export function findLines(bitmap, region, direction) {
   };
   const projection = direction === 'horizontal' ? overview : transposeProjection(overview);
   const lines = traceLines(bitmap, projection, {
-    strokeRadius: OVERVIEW_STROKE_RADIUS_PX,
     maxSlope: MAX_SLOPE,
     minWidth: MIN_LENGTH_FRACTION * Math.min(overview.width, overview.height),
   });

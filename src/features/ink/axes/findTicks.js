@@ -1,23 +1,22 @@
 // Finds the strokes that leave an axis at a right angle: ticks, grid lines and the other axis.
-import { computeSum } from '../statistics';
+// Lengths are in pixels at the detail scale.
+import { applyMatrix, invertMatrix } from '../../measure/matrix';
+import { findMaxBy } from '../statistics';
+import { measureAxisRange } from './measureAxisRange';
+import { TICK_BASE, measureTick } from './measureTick';
 import { computeStrokeResponse, estimateContrastThreshold, findPeaks } from './peaks';
-import {
-  DETAIL_STROKE_RADIUS_PX,
-  createStripProjection,
-  readProfiles,
-  transposeProjection,
-} from './profiles';
-import { measureLength } from './segment';
+import { computeProfiles, createStripProjection, transposeProjection } from './profiles';
+import { DETAIL_STROKE_RADIUS_PX } from './scales';
+import { measureFraction, measureLength } from './segment';
 
-// Distances from the centre of the axis, in pixels at the detail scale.
-// The first row that is clear of the axis line.
-const FIRST_ROW_PX = 2;
-// The rows that even a minor tick reaches.
-const BASE_ROW_COUNT = 3;
-// Beyond the end of a major tick, where only a grid line continues.
-const LAST_ROW_PX = 18;
-// A grid line adds to a tick's weight as this length of stroke would.
-const GRID_LINE_WEIGHT_PX = 3;
+// Beyond the end of a major tick only a grid line continues.
+const MAX_TICK_LENGTH_PX = 20;
+// Fainter marks beside an axis are JPEG ringing.
+const MIN_TICK_CONTRAST_RATIO = 0.08;
+// The other axis has at least this fraction of the contrast of this one.
+const MIN_CORNER_CONTRAST_RATIO = 0.35;
+// Black or grey ink on tinted paper stays below this, and the usual series colours above.
+const MAX_NEUTRAL_SATURATION = 0.45;
 
 function averageProfiles(profiles) {
   const { length } = profiles[0];
@@ -30,51 +29,78 @@ function averageProfiles(profiles) {
   return mean;
 }
 
-/** Returns the stroke's contrast in each of `rows`. It never rises, which excludes detached text. */
-function followStroke(rows, { position, polarity }) {
-  const index = Math.floor(position);
-  let contrast = Infinity;
-  return rows.map(row => {
-    const before = polarity * (row[index - DETAIL_STROKE_RADIUS_PX] - row[index]);
-    const after = polarity * (row[index + DETAIL_STROKE_RADIUS_PX] - row[index]);
-    contrast = Math.max(0, Math.min(contrast, (before + after) / 2));
-    return contrast;
-  });
+/** Returns whether the stroke at (`column`, `row`) differs in hue from the background beside it. */
+function isStrokeColored({ width, data }, column, row) {
+  const strokeOffset = 4 * (row * width + column);
+  const backgroundOffset = strokeOffset + 4 * DETAIL_STROKE_RADIUS_PX * width;
+  const contrasts = [0, 1, 2].map(channel =>
+    Math.abs(data[strokeOffset + channel] - data[backgroundOffset + channel]),
+  );
+  return Math.min(...contrasts) < (1 - MAX_NEUTRAL_SATURATION) * Math.max(...contrasts);
 }
 
-/** `rows` run along one side of the axis, nearest first. */
-function findSideTicks(rows, threshold) {
-  const base = averageProfiles(rows.slice(0, BASE_ROW_COUNT));
+/** Returns the ticks on one `side` (1 or -1) of the axis, which is the middle of `profiles`. */
+function findSideTicks(patch, profiles, { side, threshold }) {
+  const rows = Array.from(
+    { length: MAX_TICK_LENGTH_PX + 1 },
+    (_, distance) => profiles[MAX_TICK_LENGTH_PX + side * distance],
+  );
+  const base = averageProfiles(rows.slice(TICK_BASE.start, TICK_BASE.end));
   const response = computeStrokeResponse(base, DETAIL_STROKE_RADIUS_PX);
-  return findPeaks(response, { threshold, radius: DETAIL_STROKE_RADIUS_PX }).map(peak => {
-    const contrasts = followStroke(rows.slice(1), peak);
-    const gridContrast = contrasts[contrasts.length - 1];
-    const tickWeight = computeSum(contrasts) - contrasts.length * gridContrast;
-    return { ...peak, gridContrast, weight: tickWeight + GRID_LINE_WEIGHT_PX * gridContrast };
+  const baseColumn = MAX_TICK_LENGTH_PX + side * (TICK_BASE.start + 1);
+  return findPeaks(response, { threshold, radius: DETAIL_STROKE_RADIUS_PX }).map(peak => ({
+    ...peak,
+    ...measureTick(rows, peak),
+    baseColumn,
+    isColored: isStrokeColored(patch, baseColumn, Math.floor(peak.position)),
+  }));
+}
+
+/** Keeps the heavier half of each stroke that crosses the axis. */
+function mergeSides(ticks) {
+  return ticks.filter(tick => {
+    const halves = ticks.filter(
+      other => Math.abs(other.position - tick.position) < DETAIL_STROKE_RADIUS_PX,
+    );
+    return findMaxBy(halves, half => half.weight) === tick;
   });
 }
 
 /**
- * Returns the ticks on either side of `axis` in order along it, as { fraction, contrast,
- * gridContrast, weight }.
+ * Returns the ticks of the traced line `axis` that lie in `span`, a segment on the same line, as
+ * { point, basePoint, weight, contrast, isColored, isCorner }. `basePoint` is where the stroke was
+ * measured, beside the axis, and `point` is its projection on the axis. `scale` is the detail scale.
  */
-export function findTicks(bitmap, axis, scale) {
-  const strip = createStripProjection(axis, { scale, halfHeight: LAST_ROW_PX + 0.5 });
-  const rows = readProfiles(bitmap, transposeProjection(strip), 1);
-  const threshold = estimateContrastThreshold(rows);
-  const ticks = [
-    ...findSideTicks(rows.slice(LAST_ROW_PX + FIRST_ROW_PX), threshold),
-    ...findSideTicks(rows.slice(0, LAST_ROW_PX - FIRST_ROW_PX + 1).reverse(), threshold),
-  ];
-  return ticks
-    .filter(tick => axis.kind === 'edge' || tick.polarity === axis.polarity)
-    .filter(tick => tick.weight > 3 * threshold)
-    .filter(
-      (tick, _, all) =>
-        !all.some(
-          other => Math.abs(other.position - tick.position) < 2.5 && other.weight > tick.weight,
-        ),
-    )
-    .map(tick => ({ ...tick, fraction: tick.position / (measureLength(axis) * scale) }))
-    .sort((first, second) => first.fraction - second.fraction);
+export function findTicks(bitmap, { axis, span, scale }) {
+  const strip = createStripProjection(span, { scale, halfHeight: MAX_TICK_LENGTH_PX + 0.5 });
+  const patch = bitmap.readPatch(transposeProjection(strip));
+  const profiles = computeProfiles(patch, 1);
+  const threshold = Math.max(
+    estimateContrastThreshold(profiles),
+    MIN_TICK_CONTRAST_RATIO * axis.contrast,
+  );
+
+  const spanLength = measureLength(span) * scale;
+  const toPosition = point => Math.max(0, Math.round(measureFraction(span, point) * spanLength));
+  const range = measureAxisRange(profiles, axis, {
+    start: toPosition(axis.start),
+    end: toPosition(axis.end),
+  });
+
+  const ticks = [-1, 1]
+    .flatMap(side => findSideTicks(patch, profiles, { side, threshold }))
+    .filter(({ position }) => position >= range.start && position <= range.end)
+    // A panel can have dark ticks outside and light grid lines inside.
+    .filter(({ polarity }) => axis.kind === 'edge' || polarity === axis.polarity);
+  const toBitmap = invertMatrix(strip.matrix);
+  return mergeSides(ticks).map(tick => ({
+    point: applyMatrix(toBitmap, tick.position, MAX_TICK_LENGTH_PX + 0.5),
+    basePoint: applyMatrix(toBitmap, tick.position, tick.baseColumn + 0.5),
+    weight: tick.weight,
+    contrast: tick.contrast,
+    isColored: tick.isColored,
+    isCorner:
+      tick.gridContrast >= MIN_CORNER_CONTRAST_RATIO * axis.contrast &&
+      Math.min(tick.position - range.start, range.end - tick.position) <= MAX_TICK_LENGTH_PX,
+  }));
 }

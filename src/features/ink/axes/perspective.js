@@ -25,6 +25,8 @@ const LINE_TOLERANCE = 0.003;
 // In pixels at the detail scale. Renderers round the positions of ticks to whole pixels.
 const TICK_TOLERANCE_PX = 1.2;
 const MIN_LINE_ERROR_PX = 0.05;
+// Of the axis. Its traced ends can fall short of its first and last ticks.
+const TICK_SEARCH_MARGIN = 0.05;
 // A tick out of place by some fraction of the axis changes the convergence four times as much.
 const TICK_ERROR_GAIN = 4;
 // Axes at an exact right angle are better evidence than ticks, and worse than a second line.
@@ -79,9 +81,15 @@ function listLineEstimates(lines, { ray, crossRay, detailScale }) {
   });
 }
 
-function listTickEstimates(bitmap, { axis, ray, detailScale }) {
-  const positions = findTicks(bitmap, axis, detailScale)
-    .map(tick => measureFraction(ray, interpolatePoint(axis, tick.fraction)))
+function listTickEstimates(bitmap, { axis, ray, crossRay, detailScale }) {
+  const span = {
+    start: interpolatePoint(axis, -TICK_SEARCH_MARGIN),
+    end: interpolatePoint(axis, 1 + TICK_SEARCH_MARGIN),
+  };
+  // Ticks lean as the other axis does.
+  const toBasis = invertMatrix(createBasis(ray, crossRay));
+  const positions = findTicks(bitmap, { axis, span, scale: detailScale })
+    .map(tick => applyMatrix(toBasis, ...tick.basePoint)[0])
     .sort((first, second) => first - second);
   const tolerance = TICK_TOLERANCE_PX / detailScale / measureLength(ray);
   const convergence = estimateTickConvergence(positions, {

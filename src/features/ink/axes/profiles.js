@@ -11,19 +11,6 @@ import { measureAngleDeg, measureLength } from './segment';
 
 const TRANSPOSITION_MATRIX = [0, 1, 0, 1, 0, 0, 0, 0, 1];
 
-// Lines and ticks are measured with the picture scaled to this size, where strokes are 1-4 px wide.
-const DETAIL_SIDE_PX = 1200;
-// Further enlargement would spread a hairline beyond the width of a stroke.
-const MAX_DETAIL_SCALE = 2;
-
-/** Half the width of the widest stroke, at the detail scale. */
-export const DETAIL_STROKE_RADIUS_PX = 3;
-
-/** Returns the scale at which lines and ticks are measured in a picture of the given size. */
-export function computeDetailScale(width, height) {
-  return Math.min(MAX_DETAIL_SCALE, DETAIL_SIDE_PX / Math.max(width, height));
-}
-
 /** Returns the projection in which `segment` runs from left to right at y = `halfHeight`. */
 export function createStripProjection(segment, { scale, halfHeight }) {
   return {
@@ -54,8 +41,7 @@ export function unprojectSegment(projection, segment) {
 }
 
 /** Returns one profile of mean luminance (0-255) for each whole band of `bandWidth` columns. */
-export function readProfiles(bitmap, projection, bandWidth) {
-  const { width, height, data } = bitmap.readPatch(projection);
+export function computeProfiles({ width, height, data }, bandWidth) {
   const profiles = [];
   for (let left = 0; left + bandWidth <= width; left += bandWidth) {
     const profile = new Float32Array(height);

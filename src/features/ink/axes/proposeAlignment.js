@@ -1,19 +1,23 @@
 import { createFullRect, listRectVertices } from '../../measure/geometry';
+import { toDegrees } from '../../measure/matrix';
 import { findMaxBy } from '../statistics';
 import { convertPointToCorner } from './corner';
 import { findLines } from './findLines';
 import { orderCorners } from './orderCorners';
 import { computeBoundingQuad, estimatePerspective } from './perspective';
-import { computeDetailScale } from './profiles';
+import { computeDetailScale } from './scales';
 import { computeSearchRegion } from './searchRegion';
 import { intersectLines, measureFraction, measureLength, measureTiltDeg } from './segment';
 import { isCorner, isRightAngle, selectAxes } from './selectAxes';
+import { selectGridLine } from './selectGridLine';
 import { validateCorners } from './validateCorners';
 
 // The filters need background on both sides of a frame that the crop touches.
 const CROP_MARGIN_FRACTION = 0.015;
 // Half a pixel over 1,000: not worth resampling the picture.
 const MIN_ROTATION_DEG = 0.03;
+// Anti-aliasing can give a level line in a small picture this much rise.
+const MIN_RISE_PX = 0.35;
 // Opposite sides that differ in length by less than this fraction need no perspective correction.
 const MIN_CONVERGENCE = 0.002;
 
@@ -28,7 +32,34 @@ function locateAxisEnds(axis, lines) {
   ];
 }
 
-function proposeCorners(perspective, axes, lines) {
+function isLevel(line) {
+  const limitDeg = Math.max(MIN_ROTATION_DEG, toDegrees(MIN_RISE_PX / measureLength(line)));
+  return Math.abs(measureTiltDeg(line)) < limitDeg;
+}
+
+function proposeRotation(line) {
+  return { rotationDeg: isLevel(line) ? 0 : -measureTiltDeg(line), corners: null };
+}
+
+function proposeFromAxes(bitmap, { axes, lines, detailScale }) {
+  const longerAxis = findMaxBy(axes, measureLength);
+  if (axes.every(isLevel)) {
+    return proposeRotation(longerAxis);
+  }
+  const perspective = estimatePerspective(bitmap, { axes, lines, detailScale });
+  if (!perspective) {
+    return null;
+  }
+  const convergingAxisCount = perspective.convergences.filter(
+    convergence => Math.abs(convergence) >= MIN_CONVERGENCE,
+  ).length;
+  if (convergingAxisCount === 0 && isRightAngle(...axes)) {
+    return proposeRotation(longerAxis);
+  }
+  // Parallel lines that cross a grid at a slant are data, such as the flanks of a wave.
+  if (convergingAxisCount < 2 && !isCorner(...axes)) {
+    return null;
+  }
   const axisEnds = axes.flatMap(axis => locateAxisEnds(axis, lines));
   const quad = computeBoundingQuad(perspective, axisEnds);
   const corners = orderCorners(quad.map(convertPointToCorner));
@@ -50,21 +81,8 @@ export async function proposeAlignment(sourceBitmap, { crop, yieldControl }) {
   await yieldControl();
 
   const axes = selectAxes(lines);
-  if (!axes) {
-    return null;
-  }
-  if (axes.every(axis => Math.abs(measureTiltDeg(axis)) < MIN_ROTATION_DEG)) {
-    return { rotationDeg: 0, corners: null };
-  }
   const detailScale = computeDetailScale(region.w, region.h);
-  const perspective = estimatePerspective(sourceBitmap, { axes, lines, detailScale });
-  if (!perspective) {
-    return null;
-  }
-  const hasPerspective = perspective.convergences.some(value => Math.abs(value) >= MIN_CONVERGENCE);
-  if (hasPerspective || !isRightAngle(...axes)) {
-    return proposeCorners(perspective, axes, lines);
-  }
-  const tiltDeg = measureTiltDeg(findMaxBy(axes, measureLength));
-  return { rotationDeg: Math.abs(tiltDeg) < MIN_ROTATION_DEG ? 0 : -tiltDeg, corners: null };
+  const proposal = axes && proposeFromAxes(sourceBitmap, { axes, lines, detailScale });
+  const gridLine = selectGridLine(lines);
+  return proposal ?? (gridLine && proposeRotation(gridLine));
 }

@@ -2,7 +2,7 @@ import { convertCornerToPoint, convertPointToCorner } from './corner';
 import { findLineNear } from './findLineNear';
 import { findLines } from './findLines';
 import { computeBoundingQuad, estimatePerspective } from './perspective';
-import { computeDetailScale } from './profiles';
+import { computeDetailScale } from './scales';
 import { computeSearchRegion } from './searchRegion';
 import { intersectLines, listSides, measureDistance } from './segment';
 import { validateCorners } from './validateCorners';

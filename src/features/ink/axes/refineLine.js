@@ -1,12 +1,8 @@
 import { computeMedian, findMaxBy } from '../statistics';
 import { LineFit } from './lineFit';
 import { RESPONSE_FILTERS, findPeaks } from './peaks';
-import {
-  DETAIL_STROKE_RADIUS_PX,
-  createStripProjection,
-  readProfiles,
-  unprojectSegment,
-} from './profiles';
+import { createStripProjection, computeProfiles, unprojectSegment } from './profiles';
+import { DETAIL_STROKE_RADIUS_PX } from './scales';
 
 // Lengths are in pixels at the detail scale.
 const BAND_WIDTH_PX = 12;
@@ -17,8 +13,10 @@ const MIN_SAMPLE_COUNT = 6;
 // Samples beyond this multiple of the median residual are displaced by ticks, markers or curves.
 const OUTLIER_MULTIPLIER = 3;
 const REFIT_COUNT = 3;
-// The median residual of a straight line: noise, plus the bow that a lens gives to a long one.
-const MAX_NOISE_RESIDUAL_PX = 0.2;
+// The median residual of a straight line is its noise, plus the steps of the pixel grid, plus the
+// bow that a lens gives to a long one. Beyond the noise limit it is a row of text or of markers.
+const MAX_NOISE_PX = 0.6;
+const MAX_ALIASING_PX = 0.15;
 const MAX_BOW_FRACTION = 0.0004;
 
 function measureResidual(fit, { x, y }) {
@@ -30,8 +28,13 @@ function measureMedianResidual(fit, samples) {
 }
 
 function refitWithoutOutliers(fit, samples) {
-  const limit = OUTLIER_MULTIPLIER * measureMedianResidual(fit, samples);
+  const limit = Math.max(MAX_ALIASING_PX, OUTLIER_MULTIPLIER * measureMedianResidual(fit, samples));
   return new LineFit(samples.filter(sample => measureResidual(fit, sample) <= limit));
+}
+
+/** Returns the median difference between neighbouring samples, to which a curve adds little. */
+function measureNoise(samples) {
+  return computeMedian(samples.slice(1).map(({ y }, index) => Math.abs(y - samples[index].y)));
 }
 
 function sampleLine(profiles, { kind, polarity }) {
@@ -43,17 +46,19 @@ function sampleLine(profiles, { kind, polarity }) {
         Math.abs(peak.position - STRIP_HALF_HEIGHT_PX) <= SEARCH_RADIUS_PX,
     );
     const strongest = findMaxBy(peaks, peak => peak.contrast);
-    return strongest ? [{ x: (band + 0.5) * BAND_WIDTH_PX, y: strongest.position }] : [];
+    return strongest
+      ? [{ x: (band + 0.5) * BAND_WIDTH_PX, y: strongest.position, contrast: strongest.contrast }]
+      : [];
   });
 }
 
 /**
- * Measures a traced `line` again at the detail `scale`. Returns it with sub-pixel endpoints and its
- * median `residualPx`, or null if it is not straight.
+ * Measures a traced `line` again at the detail `scale`. Returns it with sub-pixel endpoints, its
+ * contrast at that scale and its median `residualPx`, or null if it is not straight.
  */
 export function refineLine(bitmap, line, scale) {
   const strip = createStripProjection(line, { scale, halfHeight: STRIP_HALF_HEIGHT_PX });
-  const samples = sampleLine(readProfiles(bitmap, strip, BAND_WIDTH_PX), line);
+  const samples = sampleLine(computeProfiles(bitmap.readPatch(strip), BAND_WIDTH_PX), line);
   if (samples.length < MIN_SAMPLE_COUNT) {
     return null;
   }
@@ -62,13 +67,15 @@ export function refineLine(bitmap, line, scale) {
     fit = refitWithoutOutliers(fit, samples);
   }
   const residual = measureMedianResidual(fit, samples);
-  if (residual > MAX_NOISE_RESIDUAL_PX + MAX_BOW_FRACTION * strip.width) {
+  const noise = Math.min(measureNoise(samples), MAX_NOISE_PX);
+  if (residual > noise + MAX_ALIASING_PX + MAX_BOW_FRACTION * strip.width) {
     return null;
   }
   return unprojectSegment(strip, {
     ...line,
     start: [0, fit.predictY(0)],
     end: [strip.width, fit.predictY(strip.width)],
+    contrast: computeMedian(samples.map(sample => sample.contrast)),
     residualPx: residual / scale,
   });
 }

@@ -1,72 +1,45 @@
-import { findMaxBy } from '../statistics';
+import { findLevelAxis } from './findLevelAxis';
 import { findTicks } from './findTicks';
-import { DETAIL_STROKE_RADIUS_PX, computeDetailScale, createStripProjection } from './profiles';
-import { interpolatePoint, measureDistance, measureFraction, measureOffset } from './segment';
-import { traceLines } from './traceLines';
+import { computeDetailScale } from './scales';
+import { interpolatePoint, measureDistance, measureFraction, measureLength } from './segment';
+import { selectTick } from './selectTick';
+import { traceAxis } from './traceAxis';
 
-// Lengths are in pixels at the detail scale.
-const CONTEXT_RADIUS_PX = 80;
-const MIN_AXIS_LENGTH_PX = 52;
-const MAX_AXIS_SLOPE = 0.15;
-const MAX_TICK_LENGTH_PX = 20;
-const EDGE_BONUS = 2;
+// How far along the axis to look on each side of the tap, in pixels at the detail scale: about a
+// decade of a log axis, so that some of the axis is clear of minor ticks.
+const WINDOW_RADIUS_PX = 192;
 
-function findAxisLine(bitmap, { tap, window, reachPx, scale }) {
-  const halfHeight = Math.ceil(reachPx * scale) + 2 * DETAIL_STROKE_RADIUS_PX + 2;
-  const lines = traceLines(bitmap, createStripProjection(window, { scale, halfHeight }), {
-    strokeRadius: DETAIL_STROKE_RADIUS_PX,
-    maxSlope: MAX_AXIS_SLOPE,
-    minWidth: MIN_AXIS_LENGTH_PX,
-  }).filter(line => Math.abs(measureOffset(line, tap)) <= reachPx);
-  return findMaxBy(
-    lines,
-    line => line.contrast * line.coverage ** 2 * (line.kind === 'edge' ? EDGE_BONUS : 1),
-  );
+/** Returns the point of the tick on `axis` that a tap in the middle of `window` means, or null. */
+function findTappedTick(bitmap, axis, window, { reachPx, detailScale }) {
+  const tap = interpolatePoint(window, 0.5);
+  const projectOnAxis = point => interpolatePoint(axis, measureFraction(axis, point));
+  const span = { start: projectOnAxis(window.start), end: projectOnAxis(window.end) };
+  const ticks = findTicks(bitmap, { axis, span, scale: detailScale }).map(tick => ({
+    ...tick,
+    offset: ((measureFraction(span, tick.point) - 0.5) * measureLength(span)) / reachPx,
+    isInReach: measureDistance(tick.point, tap) <= reachPx,
+  }));
+  return selectTick(ticks)?.point ?? null;
 }
 
-export function snapAnchor(workingBitmap, { point, reachPx, axisKind }) {
-  const scale = computeDetailScale(workingBitmap.width, workingBitmap.height);
-  const { px, py } = point;
-  const tap = [px, py];
-  const radius = CONTEXT_RADIUS_PX / scale;
+/**
+ * Returns the {px, py} within `reachPx` of `point` where a tick, a grid line or the frame meets the
+ * axis of `axisKind` ('x' or 'y'), or null if there is none.
+ */
+export function snapAnchor(workingBitmap, { point: { px, py }, reachPx, axisKind }) {
+  const detailScale = computeDetailScale(workingBitmap.width, workingBitmap.height);
+  const radiusPx = WINDOW_RADIUS_PX / detailScale;
   const window =
     axisKind === 'x'
-      ? { start: [px - radius, py], end: [px + radius, py] }
-      : { start: [px, py - radius], end: [px, py + radius] };
-  const line = findAxisLine(workingBitmap, { tap, window, reachPx, scale });
-  if (!line) return null;
-  const axis = {
-    ...line,
-    start: interpolatePoint(line, measureFraction(line, window.start)),
-    end: interpolatePoint(line, measureFraction(line, window.end)),
-  };
-  const ticks = findTicks(workingBitmap, axis, scale).map(tick => ({
-    ...tick,
-    point: interpolatePoint(axis, tick.fraction),
-  }));
-  const isCorner = tick =>
-    tick.gridContrast > 0.5 * line.contrast &&
-    [line.start, line.end].some(
-      end => measureDistance(end, tick.point) * scale < MAX_TICK_LENGTH_PX,
-    );
-  const candidates = ticks.filter(tick => measureDistance(tick.point, tap) <= reachPx);
-  const corner = findMaxBy(candidates.filter(isCorner), tick => tick.gridContrast);
-  let best = findMaxBy(
-    candidates.filter(tick => tick !== corner),
-    tick => tick.weight * (1 - 0.3 * (measureDistance(tick.point, tap) / reachPx) ** 2),
-  );
-  if (
-    corner &&
-    (!best ||
-      best.contrast < 0.4 * corner.contrast ||
-      ticks.some(
-        tick =>
-          tick !== corner &&
-          tick !== best &&
-          tick.weight > 0.6 * best.weight &&
-          Math.abs(tick.position - best.position) < 2 * Math.abs(corner.position - best.position),
-      ))
-  )
-    best = corner;
-  return best && { px: best.point[0], py: best.point[1] };
+      ? { start: [px - radiusPx, py], end: [px + radiusPx, py] }
+      : { start: [px, py - radiusPx], end: [px, py + radiusPx] };
+  const options = { reachPx, detailScale };
+  for (const findAxis of [traceAxis, findLevelAxis]) {
+    const axis = findAxis(workingBitmap, window, options);
+    const tickPoint = axis && findTappedTick(workingBitmap, axis, window, options);
+    if (tickPoint) {
+      return { px: tickPoint[0], py: tickPoint[1] };
+    }
+  }
+  return null;
 }

@@ -24,6 +24,8 @@ const MIN_SPAN_FRACTION = 0.5;
 const SEED_TICK_COUNT = 7;
 // How far a tick may be from its extrapolated position, as a fraction of the interval.
 const MATCH_TOLERANCE = 0.15;
+// Over a shorter part of the axis, the ticks' errors exceed the effect of perspective.
+const MIN_PROJECTIVE_SPAN_FRACTION = 0.2;
 // Blur merges the last minor ticks of a decade.
 const MAX_CONSECUTIVE_MISSES = 3;
 
@@ -49,6 +51,21 @@ function fitProjection(matches) {
   };
 }
 
+/** Returns the expected distance per unit of value from the last of `matches` to `value`. */
+function extrapolateScale(matches, value) {
+  const first = matches[0];
+  const middle = matches[(matches.length - 1) >> 1];
+  const last = matches[matches.length - 1];
+  const measureInverseScale = match =>
+    (last.value - match.value) / (last.position - match.position);
+  if (middle === first || last.position - first.position < MIN_PROJECTIVE_SPAN_FRACTION) {
+    return 1 / measureInverseScale(first);
+  }
+  // Under a projection, the inverse scale between a fixed tick and another is linear in its value.
+  const points = [first, middle].map(match => ({ x: match.value, y: measureInverseScale(match) }));
+  return 1 / new LineFit(points).predictY(value);
+}
+
 /** Assigns values to the ticks that continue `intervals` from the two ticks at `seedIndices`. */
 function matchPattern(positions, intervals, [firstIndex, secondIndex]) {
   const matches = [
@@ -61,13 +78,12 @@ function matchPattern(positions, intervals, [firstIndex, secondIndex]) {
   for (let step = 2; step - last.step <= MAX_CONSECUTIVE_MISSES + 1; step++) {
     const interval = intervals[(step - 1) % intervals.length];
     value += interval;
-    const earlier = matches[Math.max(0, matches.length - 1 - intervals.length)];
-    const localScale = (last.position - earlier.position) / (last.value - earlier.value);
-    const expected = last.position + localScale * (value - last.value);
+    const scale = extrapolateScale(matches, value);
+    const expected = last.position + scale * (value - last.value);
     while (Math.abs(positions[index + 1] - expected) < Math.abs(positions[index] - expected)) {
       index += 1;
     }
-    if (Math.abs(positions[index] - expected) <= MATCH_TOLERANCE * localScale * interval) {
+    if (Math.abs(positions[index] - expected) <= MATCH_TOLERANCE * scale * interval) {
       last = { position: positions[index], value, step };
       matches.push(last);
     }

@@ -26,17 +26,15 @@ export function validateCorners(corners) {
       skewDeg: Math.abs(measureSkewDeg(side, nextSide)),
     };
   });
+  const clockwiseCount = turns.filter(turn => turn.isClockwise).length;
+  if (clockwiseCount === 2) {
+    return CORNER_ERRORS.crossed;
+  }
+  if (clockwiseCount % 2 === 1) {
+    return CORNER_ERRORS.concave;
+  }
   if (turns.some(turn => turn.skewDeg > MAX_SKEW_DEG)) {
     return CORNER_ERRORS.collinear;
   }
-  switch (turns.filter(turn => turn.isClockwise).length) {
-    case 4:
-      return null;
-    case 2:
-      return CORNER_ERRORS.crossed;
-    case 0:
-      return CORNER_ERRORS.mirrored;
-    default:
-      return CORNER_ERRORS.concave;
-  }
+  return clockwiseCount === 0 ? CORNER_ERRORS.mirrored : null;
 }

@@ -1,0 +1,105 @@
+// Links peaks into straight chains. `bands[i]` lists the peaks { x, y, polarity } of the i-th band
+// of columns, in order of y.
+import { LineFit } from './lineFit';
+
+/** Wide enough to average out noise and dots, narrow enough to keep a line at 45° distinct. */
+export const BAND_WIDTH_PX = 4;
+
+// How far a peak may lie from the line through the earlier ones. Curves exceed it and break up.
+const LINK_TOLERANCE_PX = 0.9;
+// Bridges markers, crossing curves and the gaps of dashed lines.
+const MAX_GAP_BANDS = 6;
+// A line ends with this many consecutive peaks, so that it does not extend into a tick label.
+const MIN_END_RUN_BANDS = 3;
+// The peaks of a chain this long would only seed the same chain again.
+const MIN_CLAIMING_PEAK_COUNT = 6;
+
+/** Returns the index of the first of the sorted `peaks` at or after `y`. */
+function findLowerBound(peaks, y) {
+  let low = 0;
+  let high = peaks.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (peaks[middle].y < y) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+function findNearestPeak(peaks, y, tolerance, polarity) {
+  let nearest = null;
+  let index = findLowerBound(peaks, y - tolerance);
+  for (; index < peaks.length && peaks[index].y <= y + tolerance; index++) {
+    const peak = peaks[index];
+    if (
+      peak.polarity === polarity &&
+      (!nearest || Math.abs(peak.y - y) < Math.abs(nearest.y - y))
+    ) {
+      nearest = peak;
+    }
+  }
+  return nearest;
+}
+
+/** Returns the peaks that continue `fit` from `firstBand` in `direction`, and adds them to it. */
+function extendChain(bands, fit, { firstBand, direction, polarity }) {
+  const chain = [];
+  let gapLength = 0;
+  let runLength = fit.count;
+  let confirmedCount = 0;
+  for (let band = firstBand; band >= 0 && band < bands.length; band += direction) {
+    const y = fit.predictY((band + 0.5) * BAND_WIDTH_PX);
+    const peak = findNearestPeak(bands[band], y, LINK_TOLERANCE_PX, polarity);
+    if (peak) {
+      fit.addPoint(peak);
+      chain.push(peak);
+      gapLength = 0;
+      runLength += 1;
+      if (runLength >= MIN_END_RUN_BANDS) {
+        confirmedCount = chain.length;
+      }
+    } else {
+      gapLength += 1;
+      runLength = 0;
+      if (gapLength > MAX_GAP_BANDS || 2 * gapLength >= fit.count) {
+        break;
+      }
+    }
+  }
+  return chain.slice(0, confirmedCount);
+}
+
+/** Returns the collinear peaks through `seed`, from left to right. */
+function growChain(bands, seed, band, maxSlope) {
+  const { polarity } = seed;
+  const next = findNearestPeak(bands[band + 1], seed.y, maxSlope * BAND_WIDTH_PX, polarity);
+  if (!next) {
+    return [seed];
+  }
+  const fit = new LineFit([seed, next]);
+  const right = extendChain(bands, fit, { firstBand: band + 2, direction: 1, polarity });
+  const left = extendChain(bands, fit, { firstBand: band - 1, direction: -1, polarity });
+  return left.reverse().concat(seed, next, right);
+}
+
+/** Returns chains of collinear peaks of one polarity. Chains may share peaks. */
+export function linkPeaks(bands, maxSlope) {
+  const chains = [];
+  const claimedPeaks = new Set();
+  for (let band = 0; band < bands.length - 1; band++) {
+    for (const seed of bands[band]) {
+      if (claimedPeaks.has(seed)) {
+        continue;
+      }
+      const chain = growChain(bands, seed, band, maxSlope);
+      if (chain.length >= MIN_CLAIMING_PEAK_COUNT) {
+        chains.push(chain);
+        chain.forEach(peak => claimedPeaks.add(peak));
+      }
+    }
+  }
+  return chains;
+}

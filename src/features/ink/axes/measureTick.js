@@ -1,0 +1,47 @@
+// Measures one stroke that leaves an axis. Lengths are in pixels at the detail scale.
+import { computeMedian } from '../statistics';
+import { DETAIL_STROKE_RADIUS_PX } from './scales';
+
+/** The distances from the centre of the axis that are clear of it and that a minor tick reaches. */
+export const TICK_BASE = { start: 2, end: 5 };
+
+// A grid line adds to a tick's weight as this length of the same ink would.
+const GRID_LINE_WEIGHT_PX = 4;
+
+/** Returns the mean contrast of the three samples of `row` around `index`, which grows with width. */
+function measureInk(row, index, polarity) {
+  const background = Math.max(
+    polarity * row[index - DETAIL_STROKE_RADIUS_PX],
+    polarity * row[index + DETAIL_STROKE_RADIUS_PX],
+  );
+  return Math.max(0, background - (polarity * (row[index - 1] + row[index] + row[index + 1])) / 3);
+}
+
+/** Returns the fractional index at which `values` first fall below `level` after `startIndex`. */
+function findCrossing(values, startIndex, level) {
+  for (let index = startIndex + 1; index < values.length; index++) {
+    if (values[index] < level) {
+      return index - (level - values[index]) / (values[index - 1] - values[index]);
+    }
+  }
+  return values.length;
+}
+
+/**
+ * `rows[distance]` is the profile along one side of the axis at that distance from its centre.
+ * Returns { weight, gridContrast } for the stroke at `peak`. `weight` is its length times its ink,
+ * about twice as much for a major tick as for a minor one. `gridContrast` is the ink that continues
+ * through all of `rows`.
+ */
+export function measureTick(rows, { position, polarity }) {
+  const inks = rows.map(row => measureInk(row, Math.floor(position), polarity));
+  // The median ignores both a thick axis in the first row and a label in the last one.
+  const tickContrast = computeMedian(inks.slice(TICK_BASE.start, TICK_BASE.end));
+  const baseDistance = inks.indexOf(tickContrast, TICK_BASE.start);
+  const gridContrast = Math.min(...inks.slice(baseDistance));
+  const length = findCrossing(inks, baseDistance, (tickContrast + gridContrast) / 2);
+  return {
+    weight: length * (tickContrast - gridContrast) + GRID_LINE_WEIGHT_PX * gridContrast,
+    gridContrast,
+  };
+}
