@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const shared = {
+  transform: { '\\.m?jsx?$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
 };
@@ -26,7 +27,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,test,bench}/**/*.test.js'],
       testPathIgnorePatterns: ['<rootDir>/test/browser/'],
-      setupFiles: ['<rootDir>/test/support/seedPropertyTests.js'],
+      setupFiles: ['<rootDir>/test/support/setUpTests.js'],
     },
     {
       ...shared,
@@ -35,10 +36,14 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/{src,test}/**/*.test.jsx'],
       transform: {
-        '\\.jsx?$': 'babel-jest',
+        ...shared.transform,
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
       },
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/support/setUpTests.js',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.js'],
     },
     {
       ...shared,

@@ -65,5 +65,5 @@ export async function createBrowserServices(parameters) {
     settings: createSettings(asyncLocalStorage),
     system: createSystem(createSystemStandIn(), parameters.get('locale') ?? navigator.language),
   };
-  return { services, CanvasKit };
+  return { services, fileSystem, CanvasKit };
 }

@@ -2,7 +2,7 @@
 
 export const SAMPLE_SIZE = { width: 1400, height: 1120 };
 export const SAMPLE_TILT_DEG = 1.8;
-export const SAMPLE_FRAME = { left: 210, top: 110, right: 1290, bottom: 930 };
+const SAMPLE_FRAME = { left: 210, top: 110, right: 1290, bottom: 930 };
 
 export const SAMPLE_CURVES = [
   { dash: 'none', evaluate: x => 90 * Math.exp(-0.25 * x) },
@@ -23,7 +23,7 @@ function drawCurve({ dash, evaluate }) {
   return `<polyline points="${points.join(' ')}" stroke-width="5" stroke-dasharray="${dash}"/>`;
 }
 
-export function createSampleSvg() {
+export function createSampleSvg(tiltDeg) {
   const { width, height } = SAMPLE_SIZE;
   const ticks = [0, 1, 2, 3, 4, 5].map(index => {
     const [px, py] = locateSamplePoint(2 * index, 20 * index);
@@ -35,7 +35,7 @@ export function createSampleSvg() {
   });
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <rect width="100%" height="100%" fill="#FBF8F0"/>
-    <g transform="rotate(${SAMPLE_TILT_DEG} ${width / 2} ${height / 2})">
+    <g transform="rotate(${tiltDeg} ${width / 2} ${height / 2})">
       <g fill="none" stroke="#222" stroke-width="3">
         <path d="M${left} ${top}H${right}V${bottom}H${left}Z${ticks.map(tick => tick.path).join('')}"/>
         ${SAMPLE_CURVES.map(drawCurve).join('')}

@@ -1,21 +1,19 @@
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from './theme/createStylesHook';
 import { SPACING } from './theme/tokens';
 
 const SIDE_PANEL_WIDTH_DP = 320;
 
 /** A step's controls. `children` scroll; `footer`, with the main button at its right, stays in view. */
-export function StepPanel({ isBeside, isCompact, footer, children }) {
+export function StepPanel({ isBeside, mayFillScreen, bottomInset, footer, children }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   return (
     <View
       style={[
         styles.panel,
         isBeside ? styles.beside : styles.below,
-        isCompact && styles.compact,
-        { paddingBottom: Math.max(SPACING.md, isCompact ? 0 : insets.bottom) },
+        mayFillScreen && styles.unbounded,
+        { paddingBottom: Math.max(SPACING.md, bottomInset) },
       ]}
     >
       {children && (
@@ -36,7 +34,7 @@ const useStyles = createStylesHook(colors => ({
   },
   below: { flexShrink: 1, maxHeight: '48%', borderTopWidth: 1 },
   beside: { width: SIDE_PANEL_WIDTH_DP, maxWidth: '50%', borderLeftWidth: 1 },
-  compact: { maxHeight: '100%' },
+  unbounded: { maxHeight: '100%' },
   content: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: {
     flexDirection: 'row',

@@ -1,5 +1,5 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from './Screen';
 import { StepPanel } from './StepPanel';
 import { useLayoutSize } from './useLayoutSize';
@@ -13,23 +13,31 @@ const MIN_SIDE_BY_SIDE_HEIGHT_DP = 260;
 
 /** The layout of every step: header, step bar, content, and a panel if there is a `footer`. */
 export function StepScreen({ header, stepBar, banner, panel, footer, children }) {
-  const isBeside = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH_DP && Boolean(panel);
+  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const [size, onLayout] = useLayoutSize();
-  const isWide = size !== null && size.width >= MIN_SIDE_BY_SIDE_WIDTH_DP;
-  const minHeight = isWide ? MIN_SIDE_BY_SIDE_HEIGHT_DP : MIN_STACKED_HEIGHT_DP;
-  const isCompact = size !== null && size.height < minHeight;
+  const { height } = size ?? frame;
+  const isWide = frame.width >= MIN_SIDE_BY_SIDE_WIDTH_DP;
+  const isBeside = isWide && Boolean(panel);
+  const isShort = height < (isWide ? MIN_SIDE_BY_SIDE_HEIGHT_DP : MIN_STACKED_HEIGHT_DP);
+  // An open keyboard covers the bottom inset.
+  const bottomInset = Math.max(0, insets.bottom - (frame.height - height));
 
   return (
     <Screen style={isBeside && styles.row} onLayout={onLayout}>
-      <View style={[styles.main, !footer && { paddingBottom: insets.bottom }]}>
+      <View style={[styles.main, !footer && { paddingBottom: bottomInset }]}>
         {header}
-        {!isCompact && stepBar}
+        {!isShort && stepBar}
         <View style={styles.main}>{children}</View>
         {banner}
       </View>
       {footer && (
-        <StepPanel isBeside={isBeside} isCompact={isCompact} footer={footer}>
+        <StepPanel
+          isBeside={isBeside}
+          mayFillScreen={isShort}
+          bottomInset={bottomInset}
+          footer={footer}
+        >
           {panel}
         </StepPanel>
       )}

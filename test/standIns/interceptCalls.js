@@ -19,18 +19,18 @@ export function interceptMethods(target, beforeCall) {
 export function interceptDatabase(databaseAdapter, beforeCall) {
   async function openAdapter(options) {
     const adapter = await databaseAdapter.openAdapter(options);
+    const intercepted = Object.create(adapter);
     for (const name of ADAPTER_METHOD_NAMES) {
-      const method = adapter[name].bind(adapter);
-      adapter[name] = async (argument, callback) => {
+      intercepted[name] = async (argument, callback) => {
         try {
           await beforeCall(name, [argument]);
-          method(argument, callback);
+          adapter[name](argument, callback);
         } catch (error) {
           callback({ error });
         }
       };
     }
-    return adapter;
+    return intercepted;
   }
   return interceptMethods({ openAdapter }, beforeCall);
 }

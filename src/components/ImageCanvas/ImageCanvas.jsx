@@ -5,7 +5,7 @@ import { CANVAS_COLORS } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import { useLayoutSize } from '../useLayoutSize';
 import { CanvasControls } from './CanvasControls';
-import { DraftLayer } from './DraftLayer';
+import { DraftLoupe, DraftMarks } from './DraftLayers';
 import { ProjectedImage } from './ProjectedImage';
 import { useDraftStore } from './draftStore';
 import { usePointerTool } from './usePointerTool';
@@ -79,6 +79,16 @@ function MeasuredCanvas({
       >
         {overlay}
       </View>
+      <View aria-hidden style={styles.layer}>
+        <DraftMarks
+          draftStore={draftStore}
+          viewport={viewport}
+          size={size}
+          color={markColor}
+          holdPosition={holdPosition}
+          renderDraft={renderDraft}
+        />
+      </View>
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -98,16 +108,16 @@ function MeasuredCanvas({
         />
       )}
       <View aria-hidden style={styles.layer}>
-        <DraftLayer
-          draftStore={draftStore}
-          image={image}
-          viewport={viewport}
-          size={size}
-          color={markColor}
-          hasLoupe={hasLoupe}
-          holdPosition={holdPosition}
-          renderDraft={renderDraft}
-        />
+        {hasLoupe && (
+          <DraftLoupe
+            draftStore={draftStore}
+            image={image}
+            viewport={viewport}
+            canvasSize={size}
+            color={markColor}
+            isHolding={holdPosition !== null}
+          />
+        )}
       </View>
     </>
   );

@@ -15,7 +15,7 @@ const MAX_FIXED_MAGNITUDE = 1e15;
 /** Returns the fewest decimals whose rounding error is at most `maxError`. */
 function countDecimals(maxError) {
   // The offset keeps a bound that is exactly a power of ten from rounding up.
-  return Math.max(0, Math.ceil(Math.log10(0.5 / maxError) - 1e-12));
+  return Math.max(0, Math.ceil(Math.log10(0.5 / maxError) - 1e-9));
 }
 
 function countRequiredDecimals(axis, { min }, magnitude) {

@@ -7,7 +7,7 @@ const MAX_PLAIN_MAGNITUDE = 1e6;
 // Enough to tell any two ticks apart, and few enough to hide binary rounding.
 const LABEL_PRECISION = 14;
 const LABEL_GAP_CHARACTERS = 2;
-const MIN_TICK_COUNT = 2;
+const MIN_TICK_COUNT = 4;
 
 function listLogTickValues(min, max, tickCount) {
   const firstExponent = Math.floor(Math.log10(min));
@@ -53,11 +53,9 @@ export function computeTicks(scale, { min, max }, { length, minSpacing, characte
   const measureLabel = ({ label }) => (label.length + LABEL_GAP_CHARACTERS) * characterWidth;
   const haveRoom = ticks => ticks.length * Math.max(0, ...ticks.map(measureLabel)) <= length;
 
-  let tickCount = Math.max(MIN_TICK_COUNT, Math.round(length / minSpacing));
-  let ticks = labelTicks(listValues(min, max, tickCount));
-  while (!haveRoom(ticks) && tickCount > MIN_TICK_COUNT) {
-    tickCount--;
-    ticks = labelTicks(listValues(min, max, tickCount));
-  }
-  return ticks;
+  const maxTickCount = Math.max(MIN_TICK_COUNT, Math.round(length / minSpacing));
+  const candidates = Array.from({ length: maxTickCount }, (_, index) =>
+    labelTicks(listValues(min, max, maxTickCount - index)),
+  ).filter(ticks => ticks.length >= 2);
+  return candidates.find(haveRoom) ?? candidates.pop() ?? [];
 }

@@ -8,7 +8,7 @@ const MIN_LINE_LENGTH_DP = 32;
  * Returns the rotation, within ±45°, that makes a line horizontal or vertical, whichever is nearer.
  * The line is drawn on the image as it is shown, already rotated by `rotationDeg`.
  */
-export function computeLevelRotation(rotationDeg, start, end) {
+function computeLevelRotation(rotationDeg, start, end) {
   const lineAngleDeg = toDegrees(Math.atan2(end.cy - start.cy, end.cx - start.cx));
   const horizontalRotationDeg = rotationDeg - lineAngleDeg;
   return horizontalRotationDeg - 90 * Math.round(horizontalRotationDeg / 90);

@@ -1,41 +1,24 @@
 import { useState } from 'react';
-import { Menu } from 'react-native-paper';
+import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
-import { createStylesHook } from '../../components/theme/createStylesHook';
-import { RADIUS } from '../../components/theme/tokens';
 import { PROJECT_ACTIONS } from './projectActions';
 
 export function ProjectMenu({ projectName, onAction }) {
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const button = (
-    <IconButton
-      icon="dots-vertical"
-      label={`Menu for ${projectName}`}
-      onPress={() => setIsOpen(true)}
-    />
-  );
-  if (!isOpen) {
-    return button;
-  }
+  const items = PROJECT_ACTIONS.map(action => ({
+    ...action,
+    onPress: () => onAction(action.type),
+  }));
   return (
-    <Menu visible anchor={button} contentStyle={styles.menu} onDismiss={() => setIsOpen(false)}>
-      {PROJECT_ACTIONS.map(({ type, label, icon }) => (
-        <Menu.Item
-          key={type}
-          title={label}
-          accessibilityLabel={label}
-          leadingIcon={icon}
-          onPress={() => {
-            setIsOpen(false);
-            onAction(type);
-          }}
-        />
-      ))}
-    </Menu>
+    <>
+      <IconButton
+        icon="dots-vertical"
+        label={`Menu for ${projectName}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ActionSheet title={projectName} items={items} onDismiss={() => setIsOpen(false)} />
+      )}
+    </>
   );
 }
-
-const useStyles = createStylesHook(colors => ({
-  menu: { borderWidth: 1, borderColor: colors.divider, borderRadius: RADIUS.md },
-}));

@@ -54,7 +54,7 @@ export function SwipeActions({ onAction, children }) {
         </View>
       )}
     >
-      {children}
+      <View style={isRevealed && styles.inert}>{children}</View>
     </Swipeable>
   );
 }
@@ -74,5 +74,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.primaryContainer,
   },
+  // The release that ends a swipe must not also press the row.
+  inert: { pointerEvents: 'none' },
   destructive: { backgroundColor: colors.errorContainer },
 }));

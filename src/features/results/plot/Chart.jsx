@@ -37,9 +37,21 @@ function ChartDrawing({ axes, seriesList, hasLines, fit, size }) {
     () => computeChartLayout({ axes, extents: getDataExtents(seriesList, axes), size }),
     [axes, seriesList, size],
   );
+  // Under bare markers it is solid. Over lines it is dashed, so that both stay visible.
+  const curve = fit && (
+    <Path
+      testID="chart-fit"
+      d={buildCurvePath(fit, layout)}
+      fill="none"
+      stroke={colors.primary}
+      strokeWidth={2}
+      strokeDasharray={hasLines ? [6, 4] : undefined}
+    />
+  );
   return (
     <SvgLayer size={size}>
       <ChartAxes axes={axes} layout={layout} size={size} />
+      {!hasLines && curve}
       {seriesList.map(series => (
         <SeriesPaths
           key={series.id}
@@ -50,16 +62,7 @@ function ChartDrawing({ axes, seriesList, hasLines, fit, size }) {
           hasLine={hasLines}
         />
       ))}
-      {fit && (
-        <Path
-          testID="chart-fit"
-          d={buildCurvePath(fit, layout)}
-          fill="none"
-          stroke={colors.primary}
-          strokeWidth={2}
-          strokeDasharray={hasLines ? [6, 4] : undefined}
-        />
-      )}
+      {hasLines && curve}
     </SvgLayer>
   );
 }
