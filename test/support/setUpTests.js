@@ -1,4 +1,7 @@
+import logger from '@nozbe/watermelondb/utils/common/logger';
 import fc from 'fast-check';
 
 // A fixed seed makes every property test reproducible.
 fc.configureGlobal({ seed: 20270108 });
+
+logger.silence();
