@@ -1,11 +1,22 @@
-import { isGridLike } from './findCandidates';
+import { isGrey } from './inkColor';
 import { measureDistancePx } from './inkPatch';
-import { computeStyleMismatch } from './inkStyle';
+import { computeStyleMismatch, isSameStyle } from './inkStyle';
 
+// The costs of ink that looks like a grid line or like text. Step plots and dashed curves can too,
+// so both shrink as the series's own style becomes known.
 const GRID_COST = 1.5;
+const TEXT_COST = 3;
+
+// Grey ink below these strengths is not clear ink, unless the series has been placed on such ink.
+const MIN_GREY_STRENGTH = 0.12;
+const MIN_GRID_LIKE_STRENGTH = 0.35;
 
 // The reach is three standard deviations of a finger's slip.
 const REACH_DEVIATIONS = 3;
+
+// When zoomed in, a tap anywhere on a wide marker or line means its centre, so the distance is
+// judged against this fraction of the width if the reach is shorter.
+const MIN_REACH_PER_WIDTH = 0.7;
 
 // The most that another style can cost, per vote for the series's style. A style that rests on few
 // or ambiguous points then gives way to taps that are clearly on other ink.
@@ -36,18 +47,29 @@ function computeSeriesCost(candidate, { style, votes, latest }) {
 }
 
 function computeDistanceCost(candidate, point, reachPx) {
-  // When zoomed in, a tap anywhere on a wide marker or line means its centre.
-  const deviationPx = Math.max(reachPx, candidate.sizePx) / REACH_DEVIATIONS;
+  const deviationPx = Math.max(reachPx, candidate.sizePx * MIN_REACH_PER_WIDTH) / REACH_DEVIATIONS;
   return (measureDistancePx(candidate.point, point) / deviationPx) ** 2 / 2;
 }
 
-/** Returns the candidate that a tap at `point` most likely means, or null if there is none. */
-export function chooseCandidate(candidates, { point, reachPx, seriesInk }) {
+function isClearInk({ candidate, isGridLike }, seriesInk) {
+  const { color } = candidate;
+  return (
+    color.strength >= (isGridLike ? MIN_GRID_LIKE_STRENGTH : MIN_GREY_STRENGTH) ||
+    !isGrey(color) ||
+    (seriesInk !== null && isSameStyle(candidate, seriesInk.style))
+  );
+}
+
+/** Returns the rated candidate that a tap at `point` most likely means, or null if none is clear. */
+export function chooseCandidate(ratings, { point, reachPx, seriesInk }) {
+  const votes = seriesInk?.votes ?? 0;
+  const clearRatings = ratings.filter(rating => isClearInk(rating, seriesInk));
   let best = null;
   let minCost = Infinity;
-  for (const candidate of candidates) {
-    let cost = candidate.inkCost + computeDistanceCost(candidate, point, reachPx);
-    if (isGridLike(candidate)) cost += GRID_COST / (1 + (seriesInk?.votes ?? 0));
+  for (const { candidate, inkCost, isGridLike, isTextLike } of clearRatings) {
+    const clutterCost = ((isGridLike ? GRID_COST : 0) + (isTextLike ? TEXT_COST : 0)) / (1 + votes);
+    let cost = inkCost + clutterCost + computeDistanceCost(candidate, point, reachPx);
+    // The series's cost is the slow part and is never negative, so losers can do without it.
     if (seriesInk && cost < minCost) {
       cost += computeSeriesCost(candidate, seriesInk);
     }

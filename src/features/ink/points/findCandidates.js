@@ -1,86 +1,67 @@
 // A candidate is a position that a tap may mean: a marker's centre or a cross-section of a line.
-//   point    its centre, in working pixels
-//   gapPx    the distance from the tap to its ink
-//   color    see measureInkColor
-//   sizePx   the width of the marker or of the line
-//   shape    one of MARKER_SHAPES, or null for a line
-//   inkCost  how unlikely it is to be data, judged by its ink alone
-// Every cost in this folder is a negative log-likelihood, so costs add.
+//   point   its centre, in working pixels
+//   gapPx   the distance from the tap to its ink
+//   color   see measureInkColor
+//   sizePx  the width of the marker or of the line
+//   shape   the marker's shape, or null for a line
+import { BLOB_QUALITY, describeBlob } from './describeBlob';
 import { findLineSections } from './findLineSections';
 import { findMarkers } from './findMarkers';
-import { measureSaturation } from './inkColor';
+import { createComponentFinder } from './inkComponents';
 import { measureDistancePx } from './inkPatch';
-import { readPatchPyramid } from './patchPyramid';
 
-// Costs of a marker, per unit of missing outline and of trailing a rival outline.
-const MISSING_OUTLINE_COST = 10;
-const QUALITY_DEFICIT_COST = 15;
-
-// Lines enclose large empty cells by chance, so such an outline must be nearly complete. The cost
-// is per unit of missing outline and per reach by which its width exceeds the usual one.
-const LARGE_HOLLOW_COST = 30;
-const USUAL_MARKER_REACHES = 0.9;
-
-// A line costs as much as a marker with half of its outline missing, so a marker on a line wins.
-const LINE_COST = 5.5;
-const DIVERGING_EDGES_COST = 15;
-
-// Cost per unit of log(strongest ink in reach / this ink), beyond what series differ by.
-const WEAK_INK_COST = 4;
-const SERIES_STRENGTH_SPREAD = 0.6;
-
-// Grid lines and axes are grey, and within about 6° of horizontal or vertical.
-const MAX_GRID_SLOPE = 0.1;
-const MAX_GRID_SATURATION = 0.12;
-
-// Sections this close to the centre of a clear marker, relative to its width, are its own strokes.
+// Ink this close to the centre of a clear marker, relative to its width, is part of the marker.
 const MARKER_EXTENT_FRACTION = 0.7;
 const MIN_CLEAR_MARKER_QUALITY = 0.7;
 
-export function isGridLike({ shape, normalX, normalY, color }) {
+// An outline inside a clear marker and below this fraction of its width fits one of its corners.
+const MAX_CORNER_SIZE_FRACTION = 0.55;
+
+// Ink this many times stronger than a marker is drawn over it.
+const MAX_PART_STRENGTH_RATIO = 3;
+
+function isPartOfMarker(candidate, marker) {
   return (
-    !shape &&
-    Math.abs(normalX * normalY) < MAX_GRID_SLOPE &&
-    measureSaturation(color) < MAX_GRID_SATURATION
+    (!candidate.shape || candidate.sizePx < MAX_CORNER_SIZE_FRACTION * marker.sizePx) &&
+    candidate.color.strength < MAX_PART_STRENGTH_RATIO * marker.color.strength &&
+    measureDistancePx(candidate.point, marker.point) < MARKER_EXTENT_FRACTION * marker.sizePx
   );
 }
 
-function computeMarkerCost({ quality, qualityDeficit, fill, sizePx }, maxReachPx) {
-  const excessSize = Math.max(0, sizePx / maxReachPx - USUAL_MARKER_REACHES);
-  const outlineCost = MISSING_OUTLINE_COST + LARGE_HOLLOW_COST * excessSize * (1 - fill);
-  return outlineCost * (1 - quality) + QUALITY_DEFICIT_COST * qualityDeficit;
+/** Returns the symmetric blobs under the points of `seeds`, each a { point, gapPx }. */
+function findBlobs({ base, overview }, seeds) {
+  const [findSmall, findLarge] = [base, overview].map(createComponentFinder);
+  const gapsPx = new Map();
+  for (const { point, gapPx } of seeds) {
+    const component = findSmall(point) ?? findLarge(point);
+    if (component) {
+      gapsPx.set(component, Math.min(gapPx, gapsPx.get(component) ?? Infinity));
+    }
+  }
+  return Array.from(gapsPx, ([component, gapPx]) => describeBlob(component, gapPx)).filter(Boolean);
 }
 
-function computeInkCost(candidate, maxStrength, maxReachPx) {
-  const weakness = Math.log(maxStrength / candidate.color.strength);
-  const colorCost = isGridLike(candidate)
-    ? WEAK_INK_COST * weakness
-    : WEAK_INK_COST * Math.max(0, weakness - SERIES_STRENGTH_SPREAD);
-  const shapeCost = candidate.shape
-    ? computeMarkerCost(candidate, maxReachPx)
-    : LINE_COST + DIVERGING_EDGES_COST * (1 - candidate.parallelism);
-  return colorCost + shapeCost;
-}
-
-function isPartOfMarker(section, marker) {
-  return measureDistancePx(section.point, marker.point) < MARKER_EXTENT_FRACTION * marker.sizePx;
-}
-
-/** Returns the candidates whose ink is within `reachPx` of `point`. `markerStyle` is optional. */
-export function findCandidates(bitmap, point, reachPx, markerStyle) {
-  const pyramid = readPatchPyramid(bitmap, point, reachPx);
-  const isInReach = candidate => candidate.gapPx <= reachPx;
-  const markers = findMarkers(pyramid, reachPx, markerStyle).filter(isInReach);
+function removeMarkerParts(candidates, markers) {
   const clearMarkers = markers.filter(
     marker => marker.quality >= MIN_CLEAR_MARKER_QUALITY && marker.qualityDeficit === 0,
   );
-  const sections = findLineSections(pyramid.detail, reachPx).filter(
-    section => isInReach(section) && !clearMarkers.some(marker => isPartOfMarker(section, marker)),
+  return clearMarkers.reduce(
+    (remaining, marker) => remaining.filter(candidate => !isPartOfMarker(candidate, marker)),
+    candidates,
   );
-  const candidates = markers.concat(sections);
-  const maxStrength = Math.max(...candidates.map(candidate => candidate.color.strength));
-  candidates.forEach(candidate => {
-    candidate.inkCost = computeInkCost(candidate, maxStrength, pyramid.maxReachPx);
-  });
-  return candidates;
+}
+
+/** Returns the candidates whose ink is within `reachPx` of the pyramid's centre. */
+export function findCandidates(pyramid, reachPx, seriesStyle) {
+  const isInReach = candidate => candidate.gapPx <= reachPx;
+  const markers = findMarkers(pyramid, reachPx, seriesStyle).filter(isInReach);
+  const sections = findLineSections(pyramid.detail, reachPx).filter(isInReach);
+  const candidates = removeMarkerParts(markers.concat(sections), markers);
+  const seeds = candidates.filter(
+    ({ shape, quality, qualityDeficit }) => !shape || quality + qualityDeficit < BLOB_QUALITY,
+  );
+  // A star has no parallel edges, so a zoomed-in tap on one may have no other seed.
+  const tapSeeds = markers.length === 0 ? [{ point: pyramid.base.center, gapPx: 0 }] : [];
+  const blobs = findBlobs(pyramid, seeds.concat(tapSeeds));
+  return removeMarkerParts(candidates, blobs).concat(blobs);
 }

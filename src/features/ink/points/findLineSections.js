@@ -1,7 +1,7 @@
 // Cuts the strokes of a patch along its rows and columns. The midpoint of any chord through a
 // stroke with parallel edges lies on the stroke's centre line.
 import { measureInkColor } from './inkColor';
-import { PATCH_RADIUS, PATCH_SIZE, measureDistancePx, toWorkingPoint } from './inkPatch';
+import { PATCH_BORDER, PATCH_RADIUS, PATCH_SIZE, getSampleIndex, toWorkingPoint } from './inkPatch';
 
 // A chord ends where the contrast falls to this fraction of its peak, just inside the ink mask.
 const CHORD_END_FRACTION = 0.55;
@@ -16,8 +16,8 @@ const MIN_PARALLELISM = 0.8;
 // either the rows or the columns cut each stroke.
 const MIN_CHORD_COSINE = 0.65;
 
-// Samples at the border of the patch that have no ink mask or gradient.
-const BORDER_WIDTH = 3;
+// A longer chord, in samples, may run along a thin stroke and not across a wide one.
+const MAX_UNCHECKED_WIDTH = 7;
 
 /** Returns the unit Sobel gradient at `index`, or null where there is no sharp edge. */
 function measureEdgeNormal(contrast, index) {
@@ -55,8 +55,23 @@ function measureChord(contrast, { start, end, step }) {
   return { first, last, peakIndex, length, centerOffset: length / 2 - lead };
 }
 
+/** Returns the distance from the centre of the patch to the ink of a section one sample long. */
+function measureGap({ column, row, normalX, normalY, width }) {
+  const x = PATCH_RADIUS - column;
+  const y = PATCH_RADIUS - row;
+  const across = Math.max(0, Math.abs(x * normalX + y * normalY) - width / 2);
+  const along = Math.max(0, Math.abs(x * normalY - y * normalX) - 0.5);
+  return Math.sqrt(across * across + along * along);
+}
+
+function isLongerThanWide(inkBits, { column, row, normalX, normalY, width }) {
+  return [-width / 2, width / 2].some(
+    distance => inkBits[getSampleIndex(column + distance * normalY, row - distance * normalX)] & 1,
+  );
+}
+
 function measureSection(patch, run) {
-  const { contrast, center, sampleSizePx } = patch;
+  const { contrast, sampleSizePx } = patch;
   const chord = measureChord(contrast, run);
   const entry = chord && measureEdgeNormal(contrast, chord.first - run.step);
   const exit = entry && measureEdgeNormal(contrast, chord.last + run.step);
@@ -72,16 +87,17 @@ function measureSection(patch, run) {
   if (parallelism < MIN_PARALLELISM || chordCosine < MIN_CHORD_COSINE) {
     return null;
   }
-  const point = toWorkingPoint(patch, {
-    column: (chord.first % PATCH_SIZE) + (isRow ? chord.centerOffset : 0),
-    row: Math.floor(chord.first / PATCH_SIZE) + (isRow ? 0 : chord.centerOffset),
-  });
-  const sizePx = chord.length * chordCosine * sampleSizePx;
+  const column = (chord.first % PATCH_SIZE) + (isRow ? chord.centerOffset : 0);
+  const row = Math.floor(chord.first / PATCH_SIZE) + (isRow ? 0 : chord.centerOffset);
+  const stroke = { column, row, normalX, normalY, width: chord.length * chordCosine };
+  if (stroke.width > MAX_UNCHECKED_WIDTH && !isLongerThanWide(patch.inkBits, stroke)) {
+    return null;
+  }
   return {
-    point,
-    gapPx: measureDistancePx(point, center) - sizePx / 2,
+    point: toWorkingPoint(patch, stroke),
+    gapPx: measureGap(stroke) * sampleSizePx,
     color: measureInkColor(patch, [chord.peakIndex]),
-    sizePx,
+    sizePx: stroke.width * sampleSizePx,
     shape: null,
     normalX,
     normalY,
@@ -99,8 +115,8 @@ function findInkRuns(inkBits, range, step, stride) {
   for (let line = PATCH_RADIUS - range; line <= PATCH_RADIUS + range; line++) {
     const middle = line * stride + PATCH_RADIUS * step;
     const halfSpan = Math.ceil(Math.sqrt(range ** 2 - (line - PATCH_RADIUS) ** 2)) * step;
-    const minIndex = middle - (PATCH_RADIUS - BORDER_WIDTH) * step;
-    const maxIndex = middle + (PATCH_RADIUS - BORDER_WIDTH) * step;
+    const minIndex = middle - (PATCH_RADIUS - PATCH_BORDER) * step;
+    const maxIndex = middle + (PATCH_RADIUS - PATCH_BORDER) * step;
     for (let index = middle - halfSpan; index <= middle + halfSpan; index += step) {
       if (inkBits[index] & 1) {
         let start = index;

@@ -2,23 +2,29 @@ import { computeMedian } from '../statistics';
 import { findOutlines } from './findOutlines';
 import { measureInkColor } from './inkColor';
 import { PATCH_RADIUS, getSampleIndex, measureDistancePx, toWorkingPoint } from './inkPatch';
+import { MIN_INRADIUS } from './markerTemplates';
 
 // The fraction of an outline that must lie on an edge. Less will do if its size is known.
 const MIN_QUALITY = 0.55;
 const MIN_FIXED_SIZE_QUALITY = 0.35;
 
-// In samples of the base patch. Anything smaller is a dot of a dotted line or a bend in a line.
-const MIN_INRADIUS = 1.9;
+// In samples of the base patch. A smaller cross has no arms to measure.
 const MIN_CROSS_RADIUS = 2.5;
 
 // A cross whose strokes are wider than this, relative to its size, has no distinct arms.
 const MAX_CROSS_THICKNESS = 0.45;
 
-// How far past its end a stroke is checked for a continuation, in samples.
+// How far past its end a stroke is checked for a continuation, and how far its centre line lies
+// inside the outline, in samples.
 const OVERSHOOT_DISTANCE = 3.2;
 const STROKE_INSET = 0.7;
 
-// The interior is sampled at this fraction of the radius.
+// The fraction of stroke ends that may continue. A series's own line can prolong two of the four
+// arms of a cross, and two step plots that enclose a cell prolong half of its sides' ends.
+const MAX_OVERSHOOT = 0.5;
+const MAX_HOLLOW_OVERSHOOT = 0.35;
+
+// The interior is sampled at this fraction of the radius, towards every third probe.
 const INTERIOR_FRACTION = 0.3;
 
 // A marker with less contrast inside than this fraction of its rim's is hollow.
@@ -94,7 +100,8 @@ function describeMarker(outline) {
 
 /** Lines that cross look like a cross, and the cell between them looks like a hollow polygon. */
 function isLineJunction({ shape, fill, overshoot }) {
-  return overshoot > 0.5 || (!shape.isCross && fill < MAX_HOLLOW_FILL && overshoot > 0.35);
+  const isHollow = !shape.isCross && fill < MAX_HOLLOW_FILL;
+  return overshoot > (isHollow ? MAX_HOLLOW_OVERSHOOT : MAX_OVERSHOOT);
 }
 
 function measureQualityDeficit(marker, markers) {
@@ -111,8 +118,8 @@ function measureQualityDeficit(marker, markers) {
  * has `fill` (0 hollow, 1 filled), `relativeDeformation` and the `quality` of its outline, and
  * `qualityDeficit`: by how much another outline fits the same ink better.
  */
-export function findMarkers(pyramid, reachPx, markerStyle) {
-  const markers = findOutlines(pyramid, reachPx, markerStyle)
+export function findMarkers(pyramid, reachPx, seriesStyle) {
+  const markers = findOutlines(pyramid, reachPx, seriesStyle)
     .filter(
       outline =>
         outline.quality >= (outline.isSizeFixed ? MIN_FIXED_SIZE_QUALITY : MIN_QUALITY) &&

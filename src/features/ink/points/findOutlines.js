@@ -1,15 +1,15 @@
 // Narrows the scan's many matches to a few fitted outlines, at a cost that a crowd cannot raise.
 import { fitOutline } from './fitOutline';
-import { PATCH_RADIUS } from './inkPatch';
-import { BORDER_MARGIN, scanMarkers } from './scanMarkers';
+import { PATCH_BORDER, PATCH_RADIUS } from './inkPatch';
+import { scanMarkers } from './scanMarkers';
 
 // How many outlines get the rough fit and how many of those the final fit: of any shape and size,
 // and with the shape and size of the series's marker.
-const OPEN_SEARCH = { roughCount: 16, finalCount: 8 };
+const OPEN_SEARCH = { roughCount: 14, finalCount: 7 };
 const SERIES_SEARCH = { roughCount: 5, finalCount: 3 };
 
 // Outlier thresholds of the successive least-squares steps, in samples.
-const ROUGH_TOLERANCES = [0.9];
+const ROUGH_TOLERANCES = [1, 0.5];
 const FINAL_TOLERANCES = [0.5, 0.35];
 
 // Score that a match loses when its centre is at the limit of the reach.
@@ -20,8 +20,8 @@ const DISTANCE_PENALTY = 0.15;
 const DUPLICATE_DISTANCE = 2.5;
 const DUPLICATE_SCORE_MARGIN = 0.2;
 
-// Only this many of the best matches are compared for duplicates.
-const MAX_COMPARED_MATCHES = 200;
+// Resampling moves the edge of a thin stroke outward by about this many samples.
+const EDGE_SPREAD = 0.4;
 
 // The largest difference between a template's radius and the series's, in samples.
 const RADIUS_TOLERANCE = 0.9;
@@ -34,7 +34,7 @@ function transferOutline(outline, patch) {
     shape: outline.shape,
     column: PATCH_RADIUS + (outline.column - PATCH_RADIUS) * scale,
     row: PATCH_RADIUS + (outline.row - PATCH_RADIUS) * scale,
-    radius: outline.radius * scale,
+    radius: (outline.radius - EDGE_SPREAD) * scale + EDGE_SPREAD,
     deformation: outline.deformation * scale,
     isSizeFixed: outline.isSizeFixed,
   };
@@ -42,12 +42,18 @@ function transferOutline(outline, patch) {
 
 function isInsidePatch({ column, row, radius }) {
   const offset = Math.max(Math.abs(column - PATCH_RADIUS), Math.abs(row - PATCH_RADIUS));
-  return offset + radius + BORDER_MARGIN <= PATCH_RADIUS;
+  return offset + radius + PATCH_BORDER <= PATCH_RADIUS;
 }
 
-function transferToFinestPatch(outline, { detail, base }) {
-  const transferred = [detail, base].map(patch => transferOutline(outline, patch));
-  return transferred.find(isInsidePatch) ?? outline;
+function finishFit(outline, { detail, base }) {
+  const transferred = [detail, base]
+    .map(patch => transferOutline(outline, patch))
+    .find(isInsidePatch);
+  const isFiner = transferred && transferred.patch !== outline.patch;
+  return fitOutline(
+    isFiner ? fitOutline(transferred, ROUGH_TOLERANCES) : outline,
+    FINAL_TOLERANCES,
+  );
 }
 
 /** Returns up to `count` distinct outlines, preferring a high `getScore` and a short distance. */
@@ -60,16 +66,10 @@ function selectBest(outlines, getScore, count, reachPx) {
     const rank = score - (DISTANCE_PENALTY * (x * x + y * y)) / (reachPx * reachPx);
     return { outline, shape: outline.shape, x, y, score, rank };
   });
-  const minRank =
-    new Float64Array(ranked.map(entry => entry.rank)).sort()[
-      ranked.length - MAX_COMPARED_MATCHES
-    ] ?? -Infinity;
-  const best = ranked
-    .filter(entry => entry.rank >= minRank)
-    .sort((first, second) => second.rank - first.rank);
+  ranked.sort((first, second) => second.rank - first.rank);
   const selected = [];
-  for (let index = 0; index < best.length && selected.length < count; index++) {
-    const { outline, shape, x, y, score } = best[index];
+  for (let index = 0; index < ranked.length && selected.length < count; index++) {
+    const { outline, shape, x, y, score } = ranked[index];
     const limit = (DUPLICATE_DISTANCE * outline.patch.sampleSizePx) ** 2;
     const isDuplicate = selected.some(
       other =>
@@ -77,7 +77,7 @@ function selectBest(outlines, getScore, count, reachPx) {
         (other.x - x) ** 2 + (other.y - y) ** 2 < limit,
     );
     if (!isDuplicate) {
-      selected.push(best[index]);
+      selected.push(ranked[index]);
     }
   }
   return selected.map(entry => entry.outline);
@@ -89,7 +89,7 @@ function fitBestMatches(matches, pyramid, { roughCount, finalCount }) {
     match => fitOutline(match, ROUGH_TOLERANCES),
   );
   return selectBest(roughOutlines, outline => outline.quality, finalCount, maxReachPx).map(
-    outline => fitOutline(transferToFinestPatch(outline, pyramid), FINAL_TOLERANCES),
+    outline => finishFit(outline, pyramid),
   );
 }
 
@@ -110,11 +110,11 @@ function listStyleMatches(matches, { shape, sizePx, relativeDeformation }) {
 
 /**
  * Returns the outlines that fit the ink near the pyramid's centre. Several may describe one marker.
- * The known size of `markerStyle`, if given, locates markers that are mostly covered.
+ * If `seriesStyle` is a marker, its known size locates markers that are mostly covered.
  */
-export function findOutlines(pyramid, reachPx, markerStyle) {
+export function findOutlines(pyramid, reachPx, seriesStyle) {
   const matches = scanMarkers(pyramid, reachPx);
-  const styleMatches = markerStyle ? listStyleMatches(matches, markerStyle) : [];
+  const styleMatches = seriesStyle?.shape ? listStyleMatches(matches, seriesStyle) : [];
   return [
     ...fitBestMatches(matches, pyramid, OPEN_SEARCH),
     ...fitBestMatches(styleMatches, pyramid, SERIES_SEARCH),

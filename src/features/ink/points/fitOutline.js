@@ -3,7 +3,7 @@ import { PROBE_COUNT } from './markerShapes';
 import { findOutlineEdges } from './outlineEdges';
 
 // Residual, in samples, at which an edge counts half towards the quality of a fit.
-const QUALITY_TOLERANCE = 0.3;
+const QUALITY_TOLERANCE = 0.35;
 
 // An edge with less than this fraction of the mean drop counts less: it is probably another ink's.
 const FULL_DROP_FRACTION = 0.6;

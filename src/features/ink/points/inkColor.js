@@ -1,6 +1,9 @@
 // Bounds the gain applied to a channel in which the paper leaves ink little room to differ.
 const MIN_CHANNEL_RANGE = 64;
 
+// The largest difference between the components of a hue that JPEG noise gives to grey ink.
+const MAX_GREY_SPREAD = 0.15;
+
 /**
  * Returns the mean colour of the patch's samples at `indices`, relative to the paper, so that a
  * shadow or an inversion leaves it unchanged. The hue is the unit vector { red, green, blue };
@@ -38,7 +41,6 @@ export function measureHueDistance(first, second) {
   return Math.hypot(first.red - second.red, first.green - second.green, first.blue - second.blue);
 }
 
-/** Returns 0 for black, grey and white ink, and about 0.7 for a primary colour. */
-export function measureSaturation({ red, green, blue }) {
-  return Math.max(red, green, blue) - Math.min(red, green, blue);
+export function isGrey({ red, green, blue }) {
+  return Math.max(red, green, blue) - Math.min(red, green, blue) < MAX_GREY_SPREAD;
 }

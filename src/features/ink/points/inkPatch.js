@@ -1,11 +1,19 @@
 // A small resampled square of the working image, reduced to its contrast with the paper. Patch
 // coordinates {column, row} are in samples, with sample centres at whole numbers.
-import { composeMatrices, createScaling, createTranslation } from '../../measure/matrix';
+import {
+  applyMatrix,
+  composeMatrices,
+  createScaling,
+  createTranslation,
+} from '../../measure/matrix';
 import { computeMedian } from '../statistics';
 
-export const PATCH_RADIUS = 28;
+export const PATCH_RADIUS = 26;
 export const PATCH_SIZE = 2 * PATCH_RADIUS + 1;
 export const SAMPLE_COUNT = PATCH_SIZE * PATCH_SIZE;
+
+// Samples along each side of the patch where the ink mask and gradients are not valid.
+export const PATCH_BORDER = 3;
 
 // Close to luma, which JPEG stores at full resolution, with enough blue to see yellow on white.
 const CHANNEL_WEIGHTS = [0.3, 0.5, 0.2];
@@ -17,9 +25,9 @@ const DIFFERENCE_TABLES = CHANNEL_WEIGHTS.map(weight =>
 
 // Coprime with PATCH_SIZE, so that the paper is sampled evenly over all rows and columns.
 const PAPER_SAMPLE_STRIDE = 25;
-const PAPER_SAMPLE_OFFSETS = Array.from(
+const PAPER_SAMPLE_INDICES = Array.from(
   { length: Math.floor(SAMPLE_COUNT / PAPER_SAMPLE_STRIDE) },
-  (_, index) => 4 * index * PAPER_SAMPLE_STRIDE,
+  (_, index) => index * PAPER_SAMPLE_STRIDE,
 );
 
 // Contrast (0 to 255) below which a sample is sensor or JPEG noise.
@@ -29,9 +37,17 @@ const MIN_INK_CONTRAST = 14;
 // line centred between two samples keeps both.
 const INK_EDGE_FRACTION = 0.45;
 
-function estimatePaperColor(data) {
-  return CHANNEL_WEIGHTS.map((_, channel) =>
-    computeMedian(PAPER_SAMPLE_OFFSETS.map(offset => data[offset + channel])),
+/** Returns the median colour of the samples on the bitmap. Beyond its edges a patch is white. */
+function estimatePaperColor(data, bitmap, matrix) {
+  const [left, top] = applyMatrix(matrix, 0, 0);
+  const [right, bottom] = applyMatrix(matrix, bitmap.width, bitmap.height);
+  const indices = PAPER_SAMPLE_INDICES.filter(index => {
+    const column = index % PATCH_SIZE;
+    const row = (index - column) / PATCH_SIZE;
+    return column >= left && column < right && row >= top && row < bottom;
+  });
+  return CHANNEL_WEIGHTS.map(
+    (_, channel) => computeMedian(indices.map(index => data[4 * index + channel])) ?? 255,
   );
 }
 
@@ -84,7 +100,7 @@ export function readInkPatch(bitmap, center, sampleSizePx) {
     createTranslation(PATCH_SIZE / 2, PATCH_SIZE / 2),
   );
   const { data } = bitmap.readPatch({ matrix, width: PATCH_SIZE, height: PATCH_SIZE });
-  const paperColor = estimatePaperColor(data);
+  const paperColor = estimatePaperColor(data, bitmap, matrix);
   const contrast = computeContrast(data, paperColor);
   return { center, sampleSizePx, data, paperColor, contrast, inkBits: packInkBits(contrast) };
 }
@@ -109,5 +125,7 @@ export function toPatchPosition({ center, sampleSizePx }, { px, py }) {
 }
 
 export function measureDistancePx(first, second) {
-  return Math.hypot(first.px - second.px, first.py - second.py);
+  const deltaX = first.px - second.px;
+  const deltaY = first.py - second.py;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }

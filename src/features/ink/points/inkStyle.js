@@ -6,7 +6,7 @@ import { measureHueDistance } from './inkColor';
 // For each property, how much it varies within one series, and how much a larger difference counts.
 // Strength and size are compared as logarithms of ratios.
 const HUE = { spread: 0.1, weight: 3 };
-const STRENGTH = { spread: 0.25, weight: 2 };
+const STRENGTH = { spread: 0.45, weight: 3 };
 const LINE_WEIGHT = { spread: 0.2, weight: 1.5 };
 const MARKER_SIZE = { spread: 0.08, weight: 1 };
 const MARKER_FILL = { spread: 0.3, weight: 2 };
@@ -36,13 +36,22 @@ function computeFormMismatch(first, second) {
   return computeDifferenceCost(Math.log(weightRatio), LINE_WEIGHT);
 }
 
+export function computeHueMismatch(first, second) {
+  return computeDifferenceCost(measureHueDistance(first.color, second.color), HUE);
+}
+
 /** Returns the cost of taking two styles for the same series: 0 if they are equal. */
 export function computeStyleMismatch(first, second) {
   return (
-    computeDifferenceCost(measureHueDistance(first.color, second.color), HUE) +
+    computeHueMismatch(first, second) +
     computeDifferenceCost(Math.log(first.color.strength / second.color.strength), STRENGTH) +
     computeFormMismatch(first, second)
   );
+}
+
+/** Styles that are the same also have the same shape. */
+export function isSameStyle(first, second) {
+  return computeStyleMismatch(first, second) < OTHER_SHAPE_COST;
 }
 
 function computeMedians(items, keys) {

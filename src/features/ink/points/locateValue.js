@@ -9,8 +9,8 @@ const MAX_TANGENT_OFFSET = 0.7;
 
 // R and ggplot2 draw an equilateral triangle around its centroid. matplotlib, gnuplot and
 // spreadsheets draw one as tall as it is wide (a stretch of 0.07) around the middle of its bounding
-// box, which is this fraction of the radius nearer to the apex. Blur adds up to 0.04 of stretch.
-const MIN_TALL_TRIANGLE_STRETCH = 0.052;
+// box, which is this fraction of the radius nearer to the apex. Blur adds up to 0.03 of stretch.
+const MIN_TALL_TRIANGLE_STRETCH = 0.047;
 const TALL_TRIANGLE_OFFSET = 0.27;
 
 function locateMarkerValue(marker, seriesStyle) {

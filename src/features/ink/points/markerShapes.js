@@ -9,7 +9,7 @@ import { toRadians } from '../../measure/matrix';
 export const PROBE_COUNT = 24;
 
 // Blur rounds the corners of a polygon, so probes cover only this fraction of each side.
-const PROBED_SIDE_FRACTION = 0.65;
+const PROBED_SIDE_FRACTION = 0.72;
 
 // Probe positions along an arm of a cross, clear of the other arms, as fractions of its length.
 const ARM_INNER_FRACTION = 0.6;

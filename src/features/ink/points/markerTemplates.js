@@ -3,8 +3,11 @@ import { PATCH_SIZE } from './inkPatch';
 import { MARKER_SHAPES } from './markerShapes';
 
 // In samples, largest first. Steps stay near one sample, so that a thin outline meets a template.
-const BASE_RADII = [7.8, 6.7, 5.7, 4.8, 4, 3.2, 2.5];
-const OVERVIEW_RADII = [11.4, 10.2, 9, 7.8, 6.7, 5.7, 4.9, 4.2, 3.6];
+const BASE_RADII = [9, 7.8, 6.7, 5.7, 4.8, 4, 3.2, 2.5];
+const OVERVIEW_RADII = [11.8, 10.6, 9.5, 8.5, 7.6, 6.8, 6.1, 5.5, 5];
+
+// In samples. A larger cross is the crossing of two dashed lines.
+const MAX_OVERVIEW_CROSS_RADIUS = 8;
 
 // In samples. Anything smaller is a dot of a dotted line or a bend in a line.
 export const MIN_INRADIUS = 1.9;
@@ -34,12 +37,14 @@ function createTemplate(shape, radius) {
   return { shape, radius, deformation, rim, inner, outer, probeCount: PROBE_INDICES.length };
 }
 
-function createTemplateGroup(radius) {
-  const shapes = MARKER_SHAPES.filter(
-    shape => shape.isCross || radius * shape.inradius >= MIN_INRADIUS,
+function createTemplateGroup(radius, maxCrossRadius) {
+  const shapes = MARKER_SHAPES.filter(shape =>
+    shape.isCross ? radius <= maxCrossRadius : radius * shape.inradius >= MIN_INRADIUS,
   );
   return { radius, templates: shapes.map(shape => createTemplate(shape, radius)) };
 }
 
-export const BASE_TEMPLATE_GROUPS = BASE_RADII.map(createTemplateGroup);
-export const OVERVIEW_TEMPLATE_GROUPS = OVERVIEW_RADII.map(createTemplateGroup);
+export const BASE_TEMPLATE_GROUPS = BASE_RADII.map(radius => createTemplateGroup(radius, Infinity));
+export const OVERVIEW_TEMPLATE_GROUPS = OVERVIEW_RADII.map(radius =>
+  createTemplateGroup(radius, MAX_OVERVIEW_CROSS_RADIUS),
+);

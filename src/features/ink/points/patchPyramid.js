@@ -10,9 +10,10 @@ const SAMPLES_PER_FIGURE = 975;
 // Magnifying a picture further only blurs its edges.
 const MIN_SAMPLE_SIZE_PX = 0.75;
 
-const OVERVIEW_REDUCTION = 2.5;
+// The overview holds markers up to 5% of the figure wide. More reduction loses thin outlines.
+const OVERVIEW_REDUCTION = 2;
 
-// A third patch is read only if it has this many times the resolution of the base patch, or more.
+// The range of the detail patch's resolution, relative to the base patch's.
 const MIN_DETAIL_GAIN = 1.5;
 const MAX_DETAIL_GAIN = 2;
 

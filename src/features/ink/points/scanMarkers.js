@@ -1,10 +1,7 @@
 // The coarse search for markers: a hit-or-miss transform of the ink with each template. It works on
 // words: { index, centers }, where bit k of `centers` stands for a centre at sample `index + k`.
-import { PATCH_RADIUS, PATCH_SIZE } from './inkPatch';
+import { PATCH_BORDER, PATCH_RADIUS, PATCH_SIZE } from './inkPatch';
 import { BASE_TEMPLATE_GROUPS, OVERVIEW_TEMPLATE_GROUPS } from './markerTemplates';
-
-// Samples kept between an outline's radius and the border of the patch.
-export const BORDER_MARGIN = 3;
 
 const WORD_BITS = 32;
 
@@ -12,12 +9,18 @@ const WORD_BITS = 32;
 const MIN_AXIS_CROSSING = 0.5;
 const MAX_AXIS_CROSSING = 1.2;
 
+// From this radius on, one probe may miss: a large thin outline strays from the nearest template.
+const MIN_FORGIVING_RADIUS = 5.5;
+
 const MIN_MATCH_SCORE = 0.35;
 
 // The markers of a figure are of similar size. After a match with this score the scan stops at this
 // fraction of its radius, since smaller templates would match the corners of the same markers.
 const CONVINCING_SCORE = 0.8;
 const MIN_RADIUS_FRACTION = 0.55;
+
+// The scan also stops at a smaller radius once a crowd has given this many matches, to bound its time.
+const MAX_MATCH_COUNT = 130;
 
 /** Returns, for the 32 centres from `index` on, whether there is ink `near` to `far` steps away. */
 function findInkAlong(inkBits, index, step, near, far) {
@@ -34,7 +37,7 @@ function findInkAlong(inkBits, index, step, near, far) {
  */
 function listWords({ inkBits, sampleSizePx }, radius, reachPx) {
   const maxDistance = reachPx / sampleSizePx + Math.SQRT2 * radius;
-  const range = Math.floor(Math.min(maxDistance, PATCH_RADIUS - radius - BORDER_MARGIN));
+  const range = Math.floor(Math.min(maxDistance, PATCH_RADIUS - radius - PATCH_BORDER));
   const near = Math.floor(MIN_AXIS_CROSSING * radius);
   const far = Math.round(MAX_AXIS_CROSSING * radius);
   const enclosed = [];
@@ -106,8 +109,11 @@ function scanTemplate(patch, template, words) {
     const word = words[wordIndex];
     const { index } = word;
     let { centers } = word;
+    let forgivable = radius >= MIN_FORGIVING_RADIUS ? ~0 : 0;
     for (let probe = 0; centers !== 0 && probe < probeCount; probe++) {
-      centers &= inkBits[index + rim[probe]] | inkBits[index + inner[probe]];
+      const hits = inkBits[index + rim[probe]] | inkBits[index + inner[probe]];
+      centers &= hits | forgivable;
+      forgivable &= hits;
     }
     centers &&= centers & findExposedCenters(inkBits, index, template);
     while (centers !== 0) {
@@ -152,7 +158,7 @@ export function scanMarkers({ base, overview }, reachPx) {
   let minRadiusPx = 0;
   for (const { patch, group } of scans) {
     const radiusPx = group.radius * patch.sampleSizePx;
-    if (radiusPx < minRadiusPx) {
+    if (radiusPx < minRadiusPx || matches.length > MAX_MATCH_COUNT) {
       break;
     }
     const groupMatches = scanTemplateGroup(patch, group, reachPx);

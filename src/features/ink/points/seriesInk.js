@@ -1,9 +1,9 @@
-import { computeSum, findMaxBy } from '../statistics';
+import { findMaxBy } from '../statistics';
 import { findCandidates } from './findCandidates';
-import { measureHueDistance } from './inkColor';
 import { measureDistancePx } from './inkPatch';
-import { computeStyleMismatch, mergeStyles } from './inkStyle';
-import { getFigureReachPx } from './patchPyramid';
+import { computeHueMismatch, computeStyleMismatch, isSameStyle, mergeStyles } from './inkStyle';
+import { getFigureReachPx, readPatchPyramid } from './patchPyramid';
+import { LINE_COST, rateCandidates } from './rateCandidates';
 
 // Enough recent points to outvote a few on the wrong ink.
 const SAMPLED_POINT_COUNT = 7;
@@ -13,41 +13,40 @@ const SAMPLED_POINT_COUNT = 7;
 const PLACEMENT_SPREAD = 0.08;
 const MAX_PLACEMENT_GAP = 0.15;
 
-// Styles with a lower mismatch are the same series. It is below the cost of another shape.
-const MAX_SAME_STYLE_MISMATCH = 3.9;
-
-// Other ink is a rival if it is clearly of another style and at most this much less likely as data.
+// Other ink is a rival if it is clearly of another style and about as credible as a plain line.
 const MIN_RIVAL_MISMATCH = 5;
-const RIVAL_COST_MARGIN = 1;
+const MAX_RIVAL_INK_COST = LINE_COST + 1;
 
 // The vote of a point that has a rival in reach, and so may have landed on the wrong ink.
 const AMBIGUOUS_VOTE = 0.35;
 
 const observationCache = new WeakMap();
 
-/** Returns the candidate under `point` and the weight of its vote, or null on blank paper. */
+function isRival({ candidate, inkCost }, placed) {
+  // A marker's line, and other outlines fitted to that marker, differ from it in everything but hue.
+  const isCoincident = measureDistancePx(candidate.point, placed.point) < placed.sizePx / 2;
+  const isHueDecisive = placed.shape && (!candidate.shape || isCoincident);
+  const computeMismatch = isHueDecisive ? computeHueMismatch : computeStyleMismatch;
+  return inkCost <= MAX_RIVAL_INK_COST && computeMismatch(candidate, placed) > MIN_RIVAL_MISMATCH;
+}
+
+/** Returns the candidate under `point` and whether it has a rival, or null on blank paper. */
 function observeInk(bitmap, point) {
   const reachPx = getFigureReachPx(bitmap);
-  const candidates = findCandidates(bitmap, point, reachPx);
-  const ink = findMaxBy(
-    candidates.filter(candidate => candidate.gapPx <= MAX_PLACEMENT_GAP * reachPx),
-    candidate => {
-      const deviation =
-        measureDistancePx(candidate.point, point) /
-        (PLACEMENT_SPREAD * (reachPx + candidate.sizePx));
-      return -candidate.inkCost - deviation ** 2 / 2;
+  const pyramid = readPatchPyramid(bitmap, point, reachPx);
+  const ratings = rateCandidates(findCandidates(pyramid, reachPx), pyramid);
+  const placed = findMaxBy(
+    ratings.filter(({ candidate }) => candidate.gapPx <= MAX_PLACEMENT_GAP * reachPx),
+    ({ candidate, inkCost }) => {
+      const deviationPx = PLACEMENT_SPREAD * (reachPx + candidate.sizePx);
+      return -inkCost - (measureDistancePx(candidate.point, point) / deviationPx) ** 2 / 2;
     },
   );
-  if (!ink) {
+  if (!placed) {
     return null;
   }
-  const hasRival = candidates.some(
-    other =>
-      other.inkCost <
-        Math.max(ink.inkCost, measureHueDistance(other.color, ink.color) > 0.25 ? 5.5 : 3) +
-          RIVAL_COST_MARGIN && computeStyleMismatch(other, ink) > MIN_RIVAL_MISMATCH,
-  );
-  return { ink, vote: hasRival ? AMBIGUOUS_VOTE : 1 };
+  const isAmbiguous = ratings.some(rating => isRival(rating, placed.candidate));
+  return { ink: placed.candidate, isAmbiguous };
 }
 
 function getObservation(bitmap, point) {
@@ -57,7 +56,11 @@ function getObservation(bitmap, point) {
   return observationCache.get(point).observation;
 }
 
-const countVotes = observations => computeSum(observations.map(({ vote }) => vote));
+/** Ambiguous points are not independent evidence, since each steered the snap of the next. */
+function countVotes(observations) {
+  const ambiguousCount = observations.filter(observation => observation.isAmbiguous).length;
+  return observations.length - ambiguousCount + AMBIGUOUS_VOTE * Math.sqrt(ambiguousCount);
+}
 
 /**
  * Returns the `seriesInk` argument of `snapPoint`, from a series's points in drawing order, or null
@@ -75,7 +78,7 @@ export function describeSeriesInk(bitmap, seriesPoints) {
     return null;
   }
   const groups = observations.map(({ ink }) =>
-    observations.filter(other => computeStyleMismatch(other.ink, ink) < MAX_SAME_STYLE_MISMATCH),
+    observations.filter(other => isSameStyle(other.ink, ink)),
   );
   const majority = findMaxBy(groups, countVotes);
   return {
