@@ -1,10 +1,8 @@
-import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 import CanvasKitInit from 'canvaskit-wasm/bin/full/canvaskit';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { createClipboard } from '../src/features/device/clipboard';
-import { createDatabaseAdapter } from '../src/features/device/databaseAdapter';
 import { createFiles } from '../src/features/device/files';
 import { createImages } from '../src/features/device/images';
 import { createNotices } from '../src/features/device/notices';
@@ -15,18 +13,11 @@ import { createSystem } from '../src/features/device/system';
 import { createSystemStandIn } from '../test/standIns/createSystemStandIn';
 import { interceptDatabase } from '../test/standIns/interceptCalls';
 import { browserClipboard } from './standIns/browserClipboard';
+import { browserDatabase } from './standIns/browserDatabase';
 import { browserSnackbar } from './standIns/browserSnackbar';
 import { createBrowserPicker } from './standIns/createBrowserPicker';
 import { createBrowserShare } from './standIns/createBrowserShare';
 import { openBrowserFileSystem } from './standIns/openBrowserFileSystem';
-
-const LOKI_OPTIONS = {
-  dbName: 'curvelift',
-  useWebWorker: false,
-  useIncrementalIndexedDB: true,
-  // LokiJS is durable only after its own autosave.
-  extraLokiOptions: { autosaveInterval: 50 },
-};
 
 const FAILING_METHOD_BY_FAULT = { full: 'batch', broken: 'openAdapter' };
 
@@ -52,10 +43,7 @@ export async function createBrowserServices(parameters) {
 
   const deniedSources = parameters.getAll('deny').flatMap(value => value.split(','));
   const services = {
-    databaseAdapter: interceptDatabase(
-      createDatabaseAdapter(LokiJSAdapter, LOKI_OPTIONS),
-      injectDatabaseFault,
-    ),
+    databaseAdapter: interceptDatabase(browserDatabase, injectDatabaseFault),
     files,
     images: createImages(JsiSkApi(CanvasKit), files),
     picker: createPicker(createBrowserPicker(fileSystem, deniedSources), files, Platform),

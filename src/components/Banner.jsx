@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     flexBasis: MIN_TEXT_WIDTH_DP,
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
+    paddingRight: SPACING.sm,
   },
   texts: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { getToggleProps } from './getToggleProps';
 import { createStylesHook } from './theme/createStylesHook';
 import { PRESSED_STYLE, RADIUS, SPACING, TOUCH_TARGET_DP } from './theme/tokens';
 
-const MAX_WIDTH_DP = 220;
+const MAX_WIDTH_DP = 200;
 
 /** `suffix` follows `label`, and stays visible when a long label is truncated. */
 export function Chip({ label, suffix, icon, dotColor, isSelected, hasError, style, ...props }) {

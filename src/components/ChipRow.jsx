@@ -2,6 +2,7 @@ import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from './Chip';
 import { SPACING } from './theme/tokens';
+import { useLayoutSize } from './useLayoutSize';
 
 // How much of the previous chip stays in view, to show that the row scrolls.
 const PREVIOUS_CHIP_PEEK_DP = 32;
@@ -20,7 +21,8 @@ const RowChip = memo(function RowChip({ id, onSelect, onMeasure, ...chipProps })
  * A scrolling row of chips that keeps the selected one in view. Each of `chips` is { id } plus the
  * props of a `Chip`.
  */
-export function ChipRow({ chips, selectedId, onSelect }) {
+export function ChipRow({ chips, selectedId, style, onSelect }) {
+  const [size, onLayout] = useLayoutSize();
   const scrollView = useRef(null);
   const [widthsById, setWidthsById] = useState({});
   const handleMeasure = useCallback(
@@ -36,7 +38,7 @@ export function ChipRow({ chips, selectedId, onSelect }) {
 
   useEffect(() => {
     scrollView.current.scrollTo({ x: Math.max(0, selectedOffset - PREVIOUS_CHIP_PEEK_DP) });
-  }, [selectedOffset]);
+  }, [selectedOffset, size]);
 
   return (
     <ScrollView
@@ -44,8 +46,9 @@ export function ChipRow({ chips, selectedId, onSelect }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
+      style={[styles.scrollView, style]}
       contentContainerStyle={styles.content}
+      onLayout={onLayout}
     >
       {chips.map(chip => (
         <RowChip

@@ -1,16 +1,17 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { FormScrollView } from './FormScrollView';
 import { CONTENT_COLUMN_STYLE, SPACING } from './theme/tokens';
 
 /** A scrolling column of cards, centered on a wide screen. */
 export function ContentScrollView({ children }) {
   return (
-    <ScrollView
+    <FormScrollView
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+
       contentContainerStyle={styles.content}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

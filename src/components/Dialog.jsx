@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
 import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { ModalHost } from './ModalHost';
 import { MutedText } from './MutedText';
 import { SPACING, TOUCH_TARGET_DP } from './theme/tokens';
@@ -16,16 +17,16 @@ export function Dialog({ title, message, actions, dismissable, onDismiss, childr
       style={surfaceStyle}
       testID="dialog"
     >
-      <ScrollView
+      <FormScrollView
         tabIndex={0}
-        keyboardShouldPersistTaps="handled"
+
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
         <PaperDialog.Title style={styles.title}>{title}</PaperDialog.Title>
         {message && <MutedText variant="body">{message}</MutedText>}
         {children}
-      </ScrollView>
+      </FormScrollView>
       <PaperDialog.Actions style={styles.actions}>
         {actions.map(action => (
           <Button key={action.label} mode="text" style={styles.action} {...action} />

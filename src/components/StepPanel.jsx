@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { FormScrollView } from './FormScrollView';
 import { createStylesHook } from './theme/createStylesHook';
 import { SPACING } from './theme/tokens';
 
@@ -17,9 +18,7 @@ export function StepPanel({ isBeside, mayFillScreen, bottomInset, footer, childr
       ]}
     >
       {children && (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
       )}
       <View style={styles.footer}>{footer}</View>
     </View>

@@ -4,7 +4,6 @@ import { INITIAL_POINTER_STATE, stepPointerMachine } from './pointerMachine';
 const TARGET = { position: { xDp: 110, yDp: 0 }, isRemovable: true };
 const PEN = { isPen: true };
 const HOLD = { type: 'hold' };
-const CANCEL = { type: 'cancel' };
 
 const createEventFactory = type => (id, xDp, fields) => ({
   type,

@@ -4,6 +4,7 @@ import { ErrorText } from '../../components/ErrorText';
 import { MutedText } from '../../components/MutedText';
 import { SPACING, TEXT_STYLES } from '../../components/theme/tokens';
 import { AnchorValueField, ScaleControl } from './CalibrationFields';
+import { formatAnchorValue } from './anchors';
 
 function createAnchorChip(anchor, index, anchors) {
   const { name, value, point, error, isComplete } = anchor;
@@ -15,7 +16,9 @@ function createAnchorChip(anchor, index, anchors) {
   if (error) {
     return { ...chip, icon: 'alert-circle-outline', hasError: true };
   }
-  return isComplete ? { ...chip, icon: 'check', label: `${name} = ${value}` } : chip;
+  return isComplete
+    ? { ...chip, icon: 'check', label: `${name} = ${formatAnchorValue(value)}` }
+    : chip;
 }
 
 export function AxesPanel({ form, anchor, valueFieldRef, onSelectAnchor, onSubmit }) {

@@ -68,7 +68,12 @@ function TitlesStep({ step }) {
         renderOverlay={view => (
           <>
             {form.isValid && (
-              <CalibrationOverlay axes={savedAxes} imageSize={stepImage.image} hasGrid {...view} />
+              <CalibrationOverlay
+                axes={savedAxes}
+                imageSize={stepImage.image}
+                isForChecking
+                {...view}
+              />
             )}
             <AnchorsOverlay anchors={anchors} selectedName={selectedName} {...view} />
           </>

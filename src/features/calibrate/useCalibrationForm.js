@@ -5,11 +5,12 @@ import { isAxisValid, validateAxis } from '../measure/validateAxis';
 import { getWorkingProjection } from '../workspace/project';
 import { selectProject } from '../workspace/selectors';
 import { updateAxis } from '../workspace/workspaceSlice';
-import { ANCHORS } from './anchors';
+import { ANCHORS, formatAnchorValue } from './anchors';
 
 // A draft is an axis's calibration with `v1` and `v2` as typed text.
 function createDraft({ kind, scale, p1, v1, p2, v2 }) {
-  return { kind, scale, p1, p2, v1: String(v1 ?? ''), v2: String(v2 ?? '') };
+  const formatValue = value => (value === null ? '' : formatAnchorValue(value));
+  return { kind, scale, p1, p2, v1: formatValue(v1), v2: formatValue(v2) };
 }
 
 function parseDraft(draft) {

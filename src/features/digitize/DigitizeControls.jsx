@@ -1,17 +1,9 @@
 // The controls of step 7. Each reads the store itself, so an edit renders only those that it changes.
-import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ChipRow } from '../../components/ChipRow';
 import { IconButton } from '../../components/IconButton';
 import { NudgePad } from '../../components/NudgePad';
-import {
-  selectActiveSeries,
-  selectCanRedo,
-  selectCanUndo,
-  selectSelectedPoint,
-  selectSeriesList,
-} from '../workspace/selectors';
-import { movePoint, redoEdit, setActiveSeries, undoEdit } from '../workspace/workspaceSlice';
+import { selectCanRedo, selectCanUndo, selectSelectedPoint } from '../workspace/selectors';
+import { movePoint, redoEdit, undoEdit } from '../workspace/workspaceSlice';
 import { useDeletePoint } from './useDeletePoint';
 
 export function HistoryButtons() {
@@ -34,20 +26,6 @@ export function HistoryButtons() {
       />
     </>
   );
-}
-
-export function SeriesSwitcher() {
-  const dispatch = useDispatch();
-  const seriesList = useSelector(selectSeriesList);
-  const activeId = useSelector(state => selectActiveSeries(state).id);
-  const handleSelect = useCallback(id => dispatch(setActiveSeries(id)), [dispatch]);
-  const chips = seriesList.map(({ id, label, color, points }) => ({
-    id,
-    label,
-    suffix: `· ${points.length}`,
-    dotColor: color,
-  }));
-  return <ChipRow chips={chips} selectedId={activeId} onSelect={handleSelect} />;
 }
 
 export function DeletePointButton() {

@@ -2,20 +2,14 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { useDraftStore } from '../../components/ImageCanvas/draftStore';
 import { SPACING } from '../../components/theme/tokens';
 import { WorkspaceStep } from '../workspace/step/WorkspaceStep';
 import { visitStep } from '../workspace/workspaceSlice';
 import { DigitizeCanvas } from './DigitizeCanvas';
-import {
-  DeletePointButton,
-  HistoryButtons,
-  PointNudgePad,
-  SeriesSwitcher,
-} from './DigitizeControls';
+import { DeletePointButton, HistoryButtons, PointNudgePad } from './DigitizeControls';
 import { PointReadout } from './PointReadout';
-import { addSeriesWithinLimit } from './digitizeThunks';
+import { SeriesSwitcher } from './SeriesSwitcher';
 
 export function DigitizeScreen({ step }) {
   const dispatch = useDispatch();
@@ -28,10 +22,7 @@ export function DigitizeScreen({ step }) {
       headerActions={<HistoryButtons />}
       panel={
         <>
-          <View style={styles.row}>
-            <SeriesSwitcher />
-            <Chip icon="plus" label="New series" onPress={() => dispatch(addSeriesWithinLimit())} />
-          </View>
+          <SeriesSwitcher />
           <View style={styles.row}>
             <PointReadout draftStore={draftStore} />
             <DeletePointButton />

@@ -9,8 +9,16 @@ import { buildRows, formatAxisHeading } from '../measure/tableRows';
 import { toWorkingPoint } from '../workspace/marking/placement';
 import { selectAxes, selectColumnFormats, selectSelectedPoint } from '../workspace/selectors';
 
-// Longer numbers do not fit a small phone's column at the large size.
-const MAX_LARGE_NUMBER_LENGTH = 9;
+// The longest numbers that fit on one line of a small phone's column, at the two larger sizes.
+const MAX_LARGE_TEXT_LENGTH = 9;
+const MAX_MEDIUM_TEXT_LENGTH = 12;
+
+function getSizeStyle(textLength) {
+  if (textLength <= MAX_LARGE_TEXT_LENGTH) {
+    return null;
+  }
+  return textLength <= MAX_MEDIUM_TEXT_LENGTH ? styles.medium : styles.small;
+}
 
 /** The data values under the contact, or else of the selected point. */
 export function PointReadout({ draftStore }) {
@@ -25,17 +33,17 @@ export function PointReadout({ draftStore }) {
     kind,
     text: row ? formatNumber(row[kind], formats[kind]) : '–',
   }));
-  const isLong = columns.some(({ text }) => text.length > MAX_LARGE_NUMBER_LENGTH);
+  const sizeStyle = getSizeStyle(Math.max(...columns.map(({ text }) => text.length)));
 
   return columns.map(({ kind, text }) => (
     <View key={kind} accessible style={styles.column}>
       <MutedText numberOfLines={1}>{formatAxisHeading(axes[kind])}</MutedText>
       <Text
-        variant={isLong ? 'number' : 'largeNumber'}
-        numberOfLines={1}
+        variant="largeNumber"
+        numberOfLines={sizeStyle === styles.small ? 2 : 1}
         adjustsFontSizeToFit
         testID={`readout-${kind}`}
-        style={styles.value}
+        style={sizeStyle}
       >
         {text}
       </Text>
@@ -43,8 +51,11 @@ export function PointReadout({ draftStore }) {
   ));
 }
 
+// Every size takes the same height, the smallest in two lines, so that the panel keeps its height.
+const { lineHeight } = TEXT_STYLES.largeNumber;
+
 const styles = StyleSheet.create({
   column: { flex: 1 },
-  // The same at both sizes, so that the panel keeps its height.
-  value: { lineHeight: TEXT_STYLES.largeNumber.lineHeight },
+  medium: { fontSize: TEXT_STYLES.number.fontSize },
+  small: { fontSize: lineHeight / 2 - 1, lineHeight: lineHeight / 2, minHeight: lineHeight },
 });

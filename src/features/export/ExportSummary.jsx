@@ -5,7 +5,13 @@ import { useDispatch, useSelector } from 'react-redux';
 import { MutedText } from '../../components/MutedText';
 import { formatCount } from '../../components/formatCount';
 import { createStylesHook } from '../../components/theme/createStylesHook';
-import { FONTS, PRESSED_STYLE, SPACING, TOUCH_TARGET_DP } from '../../components/theme/tokens';
+import {
+  FONTS,
+  PRESSED_STYLE,
+  SPACING,
+  TEXT_STYLES,
+  TOUCH_TARGET_DP,
+} from '../../components/theme/tokens';
 import { countPoints } from '../workspace/project';
 import { selectDecimalMark, selectProject } from '../workspace/selectors';
 import { updateSettings } from '../workspace/settingsSlice';
@@ -13,7 +19,10 @@ import { DecimalsStepper } from './DecimalsStepper';
 import { FormatDialog } from './FormatDialog';
 import { createFileName } from './createFileName';
 
-const MIN_FILE_WIDTH_DP = 120;
+const MIN_FILE_WIDTH_DP = 128;
+
+// How far the touch target of "Format" extends above and below its line of text.
+const LINK_OVERHANG_DP = (TOUCH_TARGET_DP - TEXT_STYLES.caption.lineHeight) / 2;
 
 /** The upper row of the export panel: the file, its format and its decimals. */
 export function ExportSummary() {
@@ -24,29 +33,27 @@ export function ExportSummary() {
   const decimalMark = useSelector(selectDecimalMark);
   const [isFormatOpen, setIsFormatOpen] = useState(false);
   const closeFormat = () => setIsFormatOpen(false);
-  const fileName = createFileName(project.name);
-  const rowCountText = formatCount(countPoints(project.series), 'row');
 
   return (
     <View style={styles.row}>
-      <Pressable
-        role="button"
-        aria-label="Format"
-        accessibilityHint={`${fileName}, ${rowCountText}`}
-        style={({ pressed }) => [
-          styles.file,
-          { flexBasis: MIN_FILE_WIDTH_DP * fontScale },
-          pressed && PRESSED_STYLE,
-        ]}
-        onPress={() => setIsFormatOpen(true)}
-      >
-        <Text variant="button" numberOfLines={1} ellipsizeMode="middle">
-          {fileName}
+      <View style={[styles.file, { flexBasis: MIN_FILE_WIDTH_DP * fontScale }]}>
+        <Text variant="button" numberOfLines={2}>
+          {createFileName(project.name)}
         </Text>
-        <MutedText>
-          {rowCountText} · <Text style={styles.link}>Format</Text>
-        </MutedText>
-      </Pressable>
+        <View style={styles.details}>
+          <MutedText>{formatCount(countPoints(project.series), 'row')} ·</MutedText>
+          <Pressable
+            role="button"
+            aria-label="Format"
+            style={({ pressed }) => [styles.link, pressed && PRESSED_STYLE]}
+            onPress={() => setIsFormatOpen(true)}
+          >
+            <Text variant="caption" style={styles.linkText}>
+              Format
+            </Text>
+          </Pressable>
+        </View>
+      </View>
       <DecimalsStepper />
       {isFormatOpen && (
         <FormatDialog
@@ -64,7 +71,14 @@ export function ExportSummary() {
 }
 
 const useStyles = createStylesHook(colors => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  file: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_DP },
-  link: { color: colors.primary, fontFamily: FONTS.semiBold },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: SPACING.sm },
+  file: { flexGrow: 1, flexShrink: 1, paddingBottom: LINK_OVERHANG_DP },
+  details: { flexDirection: 'row', alignItems: 'center' },
+  link: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET_DP,
+    marginVertical: -LINK_OVERHANG_DP,
+    paddingHorizontal: SPACING.xs,
+  },
+  linkText: { color: colors.primary, fontFamily: FONTS.semiBold },
 }));

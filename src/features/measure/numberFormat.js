@@ -9,8 +9,8 @@ const ROUNDING_TOLERANCE = 0.0005;
 // 17 significant digits identify any double.
 const MAX_EXPONENT_DECIMALS = 16;
 
-// From this magnitude on, fixed notation would print digits that a double does not hold.
-const MAX_FIXED_MAGNITUDE = 1e15;
+// From this magnitude on, four fixed decimals would be digits that a double does not hold.
+const MAX_FIXED_MAGNITUDE = 1e11;
 
 /** Returns the fewest decimals whose rounding error is at most `maxError`. */
 function countDecimals(maxError) {

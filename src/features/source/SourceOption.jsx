@@ -10,23 +10,23 @@ export function SourceOption({ icon, label, description, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      style={({ pressed }) => pressed && PRESSED_STYLE}
-      onPress={onPress}
-    >
-      <Card style={styles.card}>
-        <View style={styles.iconTile}>
-          <Icon name={icon} size={28} color={colors.primary} />
-        </View>
-        <View style={styles.texts}>
-          <Text variant="heading">{label}</Text>
-          <MutedText>{description}</MutedText>
-        </View>
-        <Icon name="chevron-right" color={colors.mutedText} />
-      </Card>
-    </Pressable>
+    <Card style={styles.card}>
+      <View style={styles.iconTile}>
+        <Icon name={icon} size={28} color={colors.primary} />
+      </View>
+      <View aria-hidden style={styles.texts}>
+        <Text variant="heading">{label}</Text>
+        <MutedText>{description}</MutedText>
+      </View>
+      <Icon name="chevron-right" color={colors.mutedText} />
+      <Pressable
+        role="button"
+        aria-label={label}
+        accessibilityHint={description}
+        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+        onPress={onPress}
+      />
+    </Card>
   );
 }
 
@@ -37,5 +37,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.primaryContainer,
   },
+  target: { position: 'absolute', inset: 0 },
+  pressed: { ...PRESSED_STYLE, backgroundColor: colors.background },
   texts: { flex: 1, gap: SPACING.xs, paddingLeft: SPACING.xs },
 }));

@@ -58,10 +58,12 @@ export function SourceScreen({ step }) {
     return (
       <WorkspaceStep step={step} isValid={false}>
         <EmptyState
-          illustration={<Spinner label="Importing the picture" size="large" />}
+          icon="image-outline"
           title="Importing the picture…"
           message="A large one takes a few seconds."
-        />
+        >
+          <Spinner label="Importing the picture" size="large" />
+        </EmptyState>
       </WorkspaceStep>
     );
   }

@@ -35,7 +35,7 @@ export function ChartPage({ header, chartProps, children }) {
 }
 
 const styles = StyleSheet.create({
-  stackedChart: { flexGrow: 1, minHeight: 280 },
+  stackedChart: { flexGrow: 1, minHeight: 220 },
   row: { flex: 1, flexDirection: 'row' },
   besideChart: { flex: 5, marginVertical: SPACING.md, marginLeft: SPACING.lg },
   details: { flex: 4 },
