@@ -105,6 +105,7 @@ export async function drawAxesPng({
   tickDirection = 'out',
   hasGrid = false,
   isDark = false,
+  strokeWidthPx = 1.5,
   dataLines = [],
 }) {
   const Skia = await loadSkia();
@@ -120,7 +121,7 @@ export async function drawAxesPng({
     canvas.drawRect(Skia.XYWHRect(0, 0, 1, 1), paint);
     canvas.restore();
   }
-  paint.setStrokeWidth(1.5);
+  paint.setStrokeWidth(strokeWidthPx);
   const axisLines = listAxisLines({ style, ticks, tickDirection, hasGrid }, palette);
   for (const { from, to, color } of [...axisLines, ...dataLines]) {
     paint.setColor(Skia.Color(color));

@@ -1,11 +1,6 @@
 import { computeMedian, findMaxBy } from '../statistics';
 import { RESPONSE_FILTERS, estimateContrastThreshold, findPeaks } from './peaks';
-import {
-  computeProfiles,
-  createStripProjection,
-  transposeProjection,
-  unprojectSegment,
-} from './profiles';
+import { computeRowProfiles, createStripProjection, unprojectSegment } from './profiles';
 import { DETAIL_STROKE_RADIUS_PX } from './scales';
 import { interpolatePoint } from './segment';
 
@@ -45,7 +40,7 @@ export function findLevelAxis(bitmap, window, { reachPx, detailScale }) {
   const reach = reachPx * detailScale;
   const halfHeight = Math.ceil(reach) + 2 * DETAIL_STROKE_RADIUS_PX;
   const strip = createStripProjection(middlePart, { scale: detailScale, halfHeight });
-  const rows = computeProfiles(bitmap.readPatch(transposeProjection(strip)), 1);
+  const rows = computeRowProfiles(bitmap.readPatch(strip));
   // At a corner the axis covers only one half.
   const middle = strip.width >> 1;
   const lines = [...findLevelLines(rows, 0, middle), ...findLevelLines(rows, middle, strip.width)];
@@ -53,5 +48,5 @@ export function findLevelAxis(bitmap, window, { reachPx, detailScale }) {
     lines.filter(line => Math.abs(line.start[1] - halfHeight) <= reach),
     line => line.contrast,
   );
-  return strongest && unprojectSegment(strip, strongest);
+  return strongest && unprojectSegment(strip, { ...strongest, scale: detailScale });
 }

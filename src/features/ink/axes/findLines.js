@@ -1,11 +1,12 @@
 // Finds the long straight lines of a region: axes, frame, grid, and the edges of panel and page.
-import { composeMatrices, createScaling, createTranslation } from '../../measure/matrix';
-import { transposeProjection } from './profiles';
+import { createStripProjection } from './profiles';
 import { refineLine } from './refineLine';
 import { OVERVIEW_REDUCTION, computeDetailScale } from './scales';
 import { measureLength, measureMaxOffset } from './segment';
 import { traceLines } from './traceLines';
 
+// Long lines need only half of the columns. A narrow band keeps a line at 45° distinct.
+const BAND_LAYOUT = { bandWidth: 3, bandPitch: 6 };
 // Slightly over 45°, so that the two directions of tracing overlap.
 const MAX_SLOPE = 1.1;
 // Of the region's shorter side. Excludes words and most legend boxes.
@@ -40,23 +41,27 @@ function selectDistinctLines(lines, minDistancePx) {
 }
 
 /**
- * Returns the refined lines in `region` = {x, y, w, h} that are within about 45° of `direction`,
+ * Returns the refined lines in the region {x, y, w, h} that are within about 45° of `direction`,
  * 'horizontal' or 'vertical'.
  */
-export function findLines(bitmap, region, direction) {
-  const detailScale = computeDetailScale(region.w, region.h);
+export function findLines(bitmap, { x, y, w, h }, direction) {
+  const detailScale = computeDetailScale(w, h);
   const scale = OVERVIEW_REDUCTION * detailScale;
-  const overview = {
-    matrix: composeMatrices(createTranslation(-region.x, -region.y), createScaling(scale)),
-    width: Math.max(1, Math.floor(region.w * scale)),
-    height: Math.max(1, Math.floor(region.h * scale)),
-  };
-  const projection = direction === 'horizontal' ? overview : transposeProjection(overview);
-  const lines = traceLines(bitmap, projection, {
+  const centerLine =
+    direction === 'horizontal'
+      ? { start: [x, y + h / 2], end: [x + w, y + h / 2], breadth: h }
+      : { start: [x + w / 2, y], end: [x + w / 2, y + h], breadth: w };
+  const halfHeight = Math.max(1, Math.floor((centerLine.breadth * scale) / 2));
+  const overview = createStripProjection(centerLine, { scale, halfHeight });
+  const lines = traceLines(bitmap, overview, {
+    bandLayout: BAND_LAYOUT,
     maxSlope: MAX_SLOPE,
     minWidth: MIN_LENGTH_FRACTION * Math.min(overview.width, overview.height),
   });
-  return selectDistinctLines(lines, DUPLICATE_DISTANCE_PX / scale)
+  const minDistancePx = DUPLICATE_DISTANCE_PX / scale;
+  const refinedLines = selectDistinctLines(lines, minDistancePx)
     .map(line => refineLine(bitmap, line, detailScale))
     .filter(line => line !== null);
+  // Both edges of a bold stroke are refined to the same line.
+  return selectDistinctLines(refinedLines, minDistancePx);
 }

@@ -5,7 +5,7 @@ import { findMaxBy } from '../statistics';
 import { measureAxisRange } from './measureAxisRange';
 import { TICK_BASE, measureTick } from './measureTick';
 import { computeStrokeResponse, estimateContrastThreshold, findPeaks } from './peaks';
-import { computeProfiles, createStripProjection, transposeProjection } from './profiles';
+import { computeRowProfiles, createStripProjection } from './profiles';
 import { DETAIL_STROKE_RADIUS_PX } from './scales';
 import { measureFraction, measureLength } from './segment';
 
@@ -32,7 +32,7 @@ function averageProfiles(profiles) {
 /** Returns whether the stroke at (`column`, `row`) differs in hue from the background beside it. */
 function isStrokeColored({ width, data }, column, row) {
   const strokeOffset = 4 * (row * width + column);
-  const backgroundOffset = strokeOffset + 4 * DETAIL_STROKE_RADIUS_PX * width;
+  const backgroundOffset = strokeOffset + 4 * DETAIL_STROKE_RADIUS_PX;
   const contrasts = [0, 1, 2].map(channel =>
     Math.abs(data[strokeOffset + channel] - data[backgroundOffset + channel]),
   );
@@ -47,12 +47,12 @@ function findSideTicks(patch, profiles, { side, threshold }) {
   );
   const base = averageProfiles(rows.slice(TICK_BASE.start, TICK_BASE.end));
   const response = computeStrokeResponse(base, DETAIL_STROKE_RADIUS_PX);
-  const baseColumn = MAX_TICK_LENGTH_PX + side * (TICK_BASE.start + 1);
+  const baseRow = MAX_TICK_LENGTH_PX + side * (TICK_BASE.start + 1);
   return findPeaks(response, { threshold, radius: DETAIL_STROKE_RADIUS_PX }).map(peak => ({
     ...peak,
     ...measureTick(rows, peak),
-    baseColumn,
-    isColored: isStrokeColored(patch, baseColumn, Math.floor(peak.position)),
+    baseRow,
+    isColored: isStrokeColored(patch, Math.floor(peak.position), baseRow),
   }));
 }
 
@@ -67,14 +67,15 @@ function mergeSides(ticks) {
 }
 
 /**
- * Returns the ticks of the traced line `axis` that lie in `span`, a segment on the same line, as
+ * Returns the ticks of the refined line `axis` that lie in `span`, a segment on the same line, as
  * { point, basePoint, weight, contrast, isColored, isCorner }. `basePoint` is where the stroke was
- * measured, beside the axis, and `point` is its projection on the axis. `scale` is the detail scale.
+ * measured, beside the axis, and `point` is its projection on the axis.
  */
-export function findTicks(bitmap, { axis, span, scale }) {
+export function findTicks(bitmap, axis, span) {
+  const { scale } = axis;
   const strip = createStripProjection(span, { scale, halfHeight: MAX_TICK_LENGTH_PX + 0.5 });
-  const patch = bitmap.readPatch(transposeProjection(strip));
-  const profiles = computeProfiles(patch, 1);
+  const patch = bitmap.readPatch(strip);
+  const profiles = computeRowProfiles(patch);
   const threshold = Math.max(
     estimateContrastThreshold(profiles),
     MIN_TICK_CONTRAST_RATIO * axis.contrast,
@@ -95,7 +96,7 @@ export function findTicks(bitmap, { axis, span, scale }) {
   const toBitmap = invertMatrix(strip.matrix);
   return mergeSides(ticks).map(tick => ({
     point: applyMatrix(toBitmap, tick.position, MAX_TICK_LENGTH_PX + 0.5),
-    basePoint: applyMatrix(toBitmap, tick.position, tick.baseColumn + 0.5),
+    basePoint: applyMatrix(toBitmap, tick.position, tick.baseRow + 0.5),
     weight: tick.weight,
     contrast: tick.contrast,
     isColored: tick.isColored,

@@ -1,9 +1,6 @@
-// Links peaks into straight chains. `bands[i]` lists the peaks { x, y, polarity } of the i-th band
-// of columns, in order of y.
+// Links peaks into straight chains. `bands[x]` lists the peaks { x, y, polarity } of one band of
+// columns in order of y, so x is in bands and y in pixels.
 import { LineFit } from './lineFit';
-
-/** Wide enough to average out noise and dots, narrow enough to keep a line at 45° distinct. */
-export const BAND_WIDTH_PX = 4;
 
 // How far a peak may lie from the line through the earlier ones. Curves exceed it and break up.
 const LINK_TOLERANCE_PX = 0.9;
@@ -11,6 +8,8 @@ const LINK_TOLERANCE_PX = 0.9;
 const MAX_GAP_BANDS = 6;
 // A line ends with this many consecutive peaks, so that it does not extend into a tick label.
 const MIN_END_RUN_BANDS = 3;
+// Chains grow in both directions, so most bands need not seed any.
+const SEED_INTERVAL_BANDS = 3;
 // The peaks of a chain this long would only seed the same chain again.
 const MIN_CLAIMING_PEAK_COUNT = 6;
 
@@ -51,7 +50,7 @@ function extendChain(bands, fit, { firstBand, direction, polarity }) {
   let runLength = fit.count;
   let confirmedCount = 0;
   for (let band = firstBand; band >= 0 && band < bands.length; band += direction) {
-    const y = fit.predictY((band + 0.5) * BAND_WIDTH_PX);
+    const y = fit.predictY(band);
     const peak = findNearestPeak(bands[band], y, LINK_TOLERANCE_PX, polarity);
     if (peak) {
       fit.addPoint(peak);
@@ -73,28 +72,30 @@ function extendChain(bands, fit, { firstBand, direction, polarity }) {
 }
 
 /** Returns the collinear peaks through `seed`, from left to right. */
-function growChain(bands, seed, band, maxSlope) {
+function growChain(bands, seed, band, maxRisePerBand) {
   const { polarity } = seed;
-  const next = findNearestPeak(bands[band + 1], seed.y, maxSlope * BAND_WIDTH_PX, polarity);
-  if (!next) {
+  const second = findNearestPeak(bands[band + 1], seed.y, maxRisePerBand, polarity);
+  const third =
+    second && findNearestPeak(bands[band + 2], 2 * second.y - seed.y, LINK_TOLERANCE_PX, polarity);
+  if (!third) {
     return [seed];
   }
-  const fit = new LineFit([seed, next]);
-  const right = extendChain(bands, fit, { firstBand: band + 2, direction: 1, polarity });
+  const fit = new LineFit([seed, second, third]);
+  const right = extendChain(bands, fit, { firstBand: band + 3, direction: 1, polarity });
   const left = extendChain(bands, fit, { firstBand: band - 1, direction: -1, polarity });
-  return left.reverse().concat(seed, next, right);
+  return left.reverse().concat(seed, second, third, right);
 }
 
 /** Returns chains of collinear peaks of one polarity. Chains may share peaks. */
-export function linkPeaks(bands, maxSlope) {
+export function linkPeaks(bands, maxRisePerBand) {
   const chains = [];
   const claimedPeaks = new Set();
-  for (let band = 0; band < bands.length - 1; band++) {
+  for (let band = 0; band < bands.length - 2; band += SEED_INTERVAL_BANDS) {
     for (const seed of bands[band]) {
       if (claimedPeaks.has(seed)) {
         continue;
       }
-      const chain = growChain(bands, seed, band, maxSlope);
+      const chain = growChain(bands, seed, band, maxRisePerBand);
       if (chain.length >= MIN_CLAIMING_PEAK_COUNT) {
         chains.push(chain);
         chain.forEach(peak => claimedPeaks.add(peak));

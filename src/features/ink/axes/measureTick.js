@@ -5,8 +5,9 @@ import { DETAIL_STROKE_RADIUS_PX } from './scales';
 /** The distances from the centre of the axis that are clear of it and that a minor tick reaches. */
 export const TICK_BASE = { start: 2, end: 5 };
 
-// A grid line adds to a tick's weight as this length of the same ink would.
-const GRID_LINE_WEIGHT_PX = 4;
+// A grid line as dark as a tick hides it, and counts as a major tick of this length. A fainter one
+// counts for less than its share, as minor ticks have grid lines too.
+const GRID_LINE_WEIGHT_PX = 10;
 
 /** Returns the mean contrast of the three samples of `row` around `index`, which grows with width. */
 function measureInk(row, index, polarity) {
@@ -40,8 +41,9 @@ export function measureTick(rows, { position, polarity }) {
   const baseDistance = inks.indexOf(tickContrast, TICK_BASE.start);
   const gridContrast = Math.min(...inks.slice(baseDistance));
   const length = findCrossing(inks, baseDistance, (tickContrast + gridContrast) / 2);
+  const gridShare = gridContrast > 0 ? gridContrast / tickContrast : 0;
   return {
-    weight: length * (tickContrast - gridContrast) + GRID_LINE_WEIGHT_PX * gridContrast,
+    weight: length * (tickContrast - gridContrast) + GRID_LINE_WEIGHT_PX * gridShare * gridContrast,
     gridContrast,
   };
 }

@@ -26,7 +26,7 @@ export function estimateContrastThreshold(profiles) {
  * `radius` away. Edges and shading give 0.
  */
 export function computeStrokeResponse(profile, radius) {
-  const response = new Float32Array(profile.length);
+  const response = new Int16Array(profile.length);
   const end = profile.length - radius;
   for (let index = radius; index < end; index++) {
     const before = profile[index - radius] - profile[index];
@@ -43,7 +43,7 @@ export function computeStrokeResponse(profile, radius) {
  * stroke. Strokes up to 2 × `radius` wide give 0.
  */
 export function computeEdgeResponse(profile, radius) {
-  const response = new Float32Array(profile.length);
+  const response = new Int16Array(profile.length);
   const nearRadius = radius - 1;
   const farRadius = 2 * radius;
   const end = profile.length - farRadius;

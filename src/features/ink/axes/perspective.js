@@ -53,7 +53,7 @@ function isFrameSide(line, lines) {
   return Math.min(...cornerFractions) < 0.5 && Math.max(...cornerFractions) > 0.5;
 }
 
-function listLineEstimates(lines, { ray, crossRay, detailScale }) {
+function listLineEstimates(lines, { ray, crossRay }) {
   const toBasis = invertMatrix(createBasis(ray, crossRay));
   return lines.flatMap(line => {
     const [startAlong, startAcross] = applyMatrix(toBasis, ...line.start);
@@ -71,7 +71,7 @@ function listLineEstimates(lines, { ray, crossRay, detailScale }) {
     }
     // Ink beyond the plot, such as the page's edge, counts for no more than the plot's own frame.
     const leverage = Math.min(1, span) * Math.min(Math.abs(offset), 1 / Math.abs(offset));
-    const errorPx = Math.max(line.residualPx, MIN_LINE_ERROR_PX / detailScale);
+    const errorPx = Math.max(line.residualPx, MIN_LINE_ERROR_PX / line.scale);
     return {
       convergence,
       tolerance: LINE_TOLERANCE / leverage,
@@ -81,17 +81,17 @@ function listLineEstimates(lines, { ray, crossRay, detailScale }) {
   });
 }
 
-function listTickEstimates(bitmap, { axis, ray, crossRay, detailScale }) {
+function listTickEstimates(bitmap, { axis, ray, crossRay }) {
   const span = {
     start: interpolatePoint(axis, -TICK_SEARCH_MARGIN),
     end: interpolatePoint(axis, 1 + TICK_SEARCH_MARGIN),
   };
   // Ticks lean as the other axis does.
   const toBasis = invertMatrix(createBasis(ray, crossRay));
-  const positions = findTicks(bitmap, { axis, span, scale: detailScale })
+  const positions = findTicks(bitmap, axis, span)
     .map(tick => applyMatrix(toBasis, ...tick.basePoint)[0])
     .sort((first, second) => first - second);
-  const tolerance = TICK_TOLERANCE_PX / detailScale / measureLength(ray);
+  const tolerance = TICK_TOLERANCE_PX / axis.scale / measureLength(ray);
   const convergence = estimateTickConvergence(positions, {
     tolerance,
     maxConvergence: MAX_CONVERGENCE,
@@ -113,11 +113,11 @@ function listRightAngleEstimates({ ray, crossRay }) {
  * ticks leave either convergence unknown. `matrix` maps the page to the bitmap: (0, 0) to the
  * intersection of the axes, and its x and y axes to the first and the second of `axes`.
  */
-export function estimatePerspective(bitmap, { axes, lines, detailScale }) {
+export function estimatePerspective(bitmap, { axes, lines }) {
   const origin = intersectLines(...axes);
   const rays = axes.map(axis => createRay(origin, axis));
   const convergences = axes.map((axis, index) => {
-    const context = { axis, ray: rays[index], crossRay: rays[1 - index], detailScale };
+    const context = { axis, ray: rays[index], crossRay: rays[1 - index] };
     return findConsensus([
       ...listRightAngleEstimates(context),
       ...listLineEstimates(lines, context),

@@ -1,4 +1,5 @@
-// Reads pixels as profiles: the luminance down a band of columns of a projected patch.
+// Reads strips of a bitmap as one-dimensional profiles of luminance (0-255). The green channel
+// stands in for luminance: it carries most of it, and takes a third of the time to read.
 import {
   applyMatrix,
   composeMatrices,
@@ -9,7 +10,8 @@ import {
 } from '../../measure/matrix';
 import { measureAngleDeg, measureLength } from './segment';
 
-const TRANSPOSITION_MATRIX = [0, 1, 0, 1, 0, 0, 0, 0, 1];
+const BYTES_PER_PIXEL = 4;
+const GREEN_OFFSET = 1;
 
 /** Returns the projection in which `segment` runs from left to right at y = `halfHeight`. */
 export function createStripProjection(segment, { scale, halfHeight }) {
@@ -25,11 +27,6 @@ export function createStripProjection(segment, { scale, halfHeight }) {
   };
 }
 
-/** Returns `projection` with its rows and columns exchanged. */
-export function transposeProjection({ matrix, width, height }) {
-  return { matrix: composeMatrices(matrix, TRANSPOSITION_MATRIX), width: height, height: width };
-}
-
 /** Returns `segment` with its endpoints mapped from the pixels of `projection` to the bitmap's. */
 export function unprojectSegment(projection, segment) {
   const inverse = invertMatrix(projection.matrix);
@@ -40,21 +37,39 @@ export function unprojectSegment(projection, segment) {
   };
 }
 
-/** Returns one profile of mean luminance (0-255) for each whole band of `bandWidth` columns. */
-export function computeProfiles({ width, height, data }, bandWidth) {
+/** Returns the mean profile down a band of `bandWidth` columns at every `bandPitch` columns. */
+export function computeBandProfiles({ width, height, data }, { bandWidth, bandPitch }) {
   const profiles = [];
-  for (let left = 0; left + bandWidth <= width; left += bandWidth) {
-    const profile = new Float32Array(height);
-    for (let row = 0; row < height; row++) {
-      const start = 4 * (row * width + left);
-      const end = start + 4 * bandWidth;
+  const rowByteCount = BYTES_PER_PIXEL * width;
+  const bandByteCount = BYTES_PER_PIXEL * bandWidth;
+  for (let left = 0; left + bandByteCount <= rowByteCount; left += BYTES_PER_PIXEL * bandPitch) {
+    const profile = new Uint8ClampedArray(height);
+    for (let row = 0, start = left + GREEN_OFFSET; row < height; row++, start += rowByteCount) {
+      const end = start + bandByteCount;
       let sum = 0;
-      for (let index = start; index < end; index += 4) {
-        sum += data[index] + 2 * data[index + 1] + data[index + 2];
+      for (let index = start; index < end; index += BYTES_PER_PIXEL) {
+        sum += data[index];
       }
-      profile[row] = sum / (4 * bandWidth);
+      profile[row] = sum / bandWidth;
     }
     profiles.push(profile);
   }
   return profiles;
+}
+
+/** Returns the x of the centre of the band with the index `band`. */
+export function locateBand({ bandWidth, bandPitch }, band) {
+  return band * bandPitch + bandWidth / 2;
+}
+
+/** Returns the profile along each row of a patch. */
+export function computeRowProfiles({ width, height, data }) {
+  const pixelCount = width * height;
+  const luminances = new Uint8Array(pixelCount);
+  for (let pixel = 0, index = GREEN_OFFSET; pixel < pixelCount; pixel++, index += BYTES_PER_PIXEL) {
+    luminances[pixel] = data[index];
+  }
+  return Array.from({ length: height }, (_, row) =>
+    luminances.subarray(row * width, (row + 1) * width),
+  );
 }

@@ -5,7 +5,6 @@ import { convertPointToCorner } from './corner';
 import { findLines } from './findLines';
 import { orderCorners } from './orderCorners';
 import { computeBoundingQuad, estimatePerspective } from './perspective';
-import { computeDetailScale } from './scales';
 import { computeSearchRegion } from './searchRegion';
 import { intersectLines, measureFraction, measureLength, measureTiltDeg } from './segment';
 import { isCorner, isRightAngle, selectAxes } from './selectAxes';
@@ -41,12 +40,12 @@ function proposeRotation(line) {
   return { rotationDeg: isLevel(line) ? 0 : -measureTiltDeg(line), corners: null };
 }
 
-function proposeFromAxes(bitmap, { axes, lines, detailScale }) {
+function proposeFromAxes(bitmap, { axes, lines }) {
   const longerAxis = findMaxBy(axes, measureLength);
   if (axes.every(isLevel)) {
     return proposeRotation(longerAxis);
   }
-  const perspective = estimatePerspective(bitmap, { axes, lines, detailScale });
+  const perspective = estimatePerspective(bitmap, { axes, lines });
   if (!perspective) {
     return null;
   }
@@ -81,8 +80,7 @@ export async function proposeAlignment(sourceBitmap, { crop, yieldControl }) {
   await yieldControl();
 
   const axes = selectAxes(lines);
-  const detailScale = computeDetailScale(region.w, region.h);
-  const proposal = axes && proposeFromAxes(sourceBitmap, { axes, lines, detailScale });
+  const proposal = axes && proposeFromAxes(sourceBitmap, { axes, lines });
   const gridLine = selectGridLine(lines);
   return proposal ?? (gridLine && proposeRotation(gridLine));
 }

@@ -74,6 +74,7 @@ describe('a photo taken at an angle', () => {
   test.each([
     ['a box frame', { style: 'box', ticks: [] }],
     ['a dark box frame', { style: 'box', isDark: true }],
+    ['a bold box frame', { style: 'box', strokeWidthPx: 6 }],
     ['a panel', { style: 'panel' }],
     ['an L frame with evenly spaced ticks', { style: 'open' }],
     ['an L frame with log ticks', { style: 'open', ticks: listLogTicks().slice(3, 25) }],

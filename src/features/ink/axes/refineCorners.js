@@ -19,7 +19,7 @@ const getCyclic = (items, index) => items[(index + items.length) % items.length]
  * Returns `vertices` with the one opposite the two axes moved to where the perspective puts it, or
  * null if no two adjacent `sideLines` have ink or the perspective is unknown.
  */
-function inferOppositeVertex(bitmap, { vertices, sideLines, region, detailScale }) {
+function inferOppositeVertex(bitmap, { vertices, sideLines, region }) {
   const listAxes = index => [getCyclic(sideLines, index - 1), sideLines[index]];
   const originIndex = findMaxBy(
     [0, 1, 2, 3].filter(index => !listAxes(index).includes(null)),
@@ -34,7 +34,6 @@ function inferOppositeVertex(bitmap, { vertices, sideLines, region, detailScale 
   const perspective = estimatePerspective(bitmap, {
     axes: listAxes(originIndex),
     lines,
-    detailScale,
   });
   if (!perspective) {
     return null;
@@ -66,7 +65,7 @@ export function refineCorners(sourceBitmap, { corners, reachPx }) {
   const sides = sideLines.map((line, index) => line ?? tappedSides[index]);
   const vertices = sides.map((side, index) => intersectLines(side, getCyclic(sides, index - 1)));
   const inferredVertices = sideLines.includes(null)
-    ? inferOppositeVertex(sourceBitmap, { vertices, sideLines, region, detailScale })
+    ? inferOppositeVertex(sourceBitmap, { vertices, sideLines, region })
     : null;
   const refined = (inferredVertices ?? vertices).map(convertPointToCorner);
   return validateCorners(refined) === null ? refined : corners;

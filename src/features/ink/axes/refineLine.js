@@ -1,15 +1,21 @@
 import { computeMedian, findMaxBy } from '../statistics';
+import { adaptToStrokeWidth } from './adaptToStrokeWidth';
 import { LineFit } from './lineFit';
 import { RESPONSE_FILTERS, findPeaks } from './peaks';
-import { createStripProjection, computeProfiles, unprojectSegment } from './profiles';
+import {
+  createStripProjection,
+  locateBand,
+  computeBandProfiles,
+  unprojectSegment,
+} from './profiles';
 import { DETAIL_STROKE_RADIUS_PX } from './scales';
 
 // Lengths are in pixels at the detail scale.
-const BAND_WIDTH_PX = 12;
+const BAND_LAYOUT = { bandWidth: 6, bandPitch: 12 };
 // The largest error of a traced line.
 const SEARCH_RADIUS_PX = 3;
 const STRIP_HALF_HEIGHT_PX = SEARCH_RADIUS_PX + 2 * DETAIL_STROKE_RADIUS_PX + 1;
-const MIN_SAMPLE_COUNT = 6;
+const MIN_SAMPLE_COUNT = 4;
 // Samples beyond this multiple of the median residual are displaced by ticks, markers or curves.
 const OUTLIER_MULTIPLIER = 3;
 const REFIT_COUNT = 3;
@@ -47,18 +53,20 @@ function sampleLine(profiles, { kind, polarity }) {
     );
     const strongest = findMaxBy(peaks, peak => peak.contrast);
     return strongest
-      ? [{ x: (band + 0.5) * BAND_WIDTH_PX, y: strongest.position, contrast: strongest.contrast }]
+      ? [{ x: locateBand(BAND_LAYOUT, band), y: strongest.position, contrast: strongest.contrast }]
       : [];
   });
 }
 
 /**
- * Measures a traced `line` again at the detail `scale`. Returns it with sub-pixel endpoints, its
- * contrast at that scale and its median `residualPx`, or null if it is not straight.
+ * Measures `tracedLine` in detail. Returns it with sub-pixel endpoints, the `scale` at which it was
+ * measured, its contrast at that scale and its median `residualPx`, or null if it is not straight.
  */
-export function refineLine(bitmap, line, scale) {
+export function refineLine(bitmap, tracedLine, detailScale) {
+  const line = adaptToStrokeWidth(bitmap, tracedLine, detailScale);
+  const { scale } = line;
   const strip = createStripProjection(line, { scale, halfHeight: STRIP_HALF_HEIGHT_PX });
-  const samples = sampleLine(computeProfiles(bitmap.readPatch(strip), BAND_WIDTH_PX), line);
+  const samples = sampleLine(computeBandProfiles(bitmap.readPatch(strip), BAND_LAYOUT), line);
   if (samples.length < MIN_SAMPLE_COUNT) {
     return null;
   }

@@ -10,11 +10,11 @@ import { traceAxis } from './traceAxis';
 const WINDOW_RADIUS_PX = 192;
 
 /** Returns the point of the tick on `axis` that a tap in the middle of `window` means, or null. */
-function findTappedTick(bitmap, axis, window, { reachPx, detailScale }) {
+function findTappedTick(bitmap, { axis, window, reachPx }) {
   const tap = interpolatePoint(window, 0.5);
   const projectOnAxis = point => interpolatePoint(axis, measureFraction(axis, point));
   const span = { start: projectOnAxis(window.start), end: projectOnAxis(window.end) };
-  const ticks = findTicks(bitmap, { axis, span, scale: detailScale }).map(tick => ({
+  const ticks = findTicks(bitmap, axis, span).map(tick => ({
     ...tick,
     offset: ((measureFraction(span, tick.point) - 0.5) * measureLength(span)) / reachPx,
     isInReach: measureDistance(tick.point, tap) <= reachPx,
@@ -36,7 +36,7 @@ export function snapAnchor(workingBitmap, { point: { px, py }, reachPx, axisKind
   const options = { reachPx, detailScale };
   for (const findAxis of [traceAxis, findLevelAxis]) {
     const axis = findAxis(workingBitmap, window, options);
-    const tickPoint = axis && findTappedTick(workingBitmap, axis, window, options);
+    const tickPoint = axis && findTappedTick(workingBitmap, { axis, window, reachPx });
     if (tickPoint) {
       return { px: tickPoint[0], py: tickPoint[1] };
     }

@@ -43,6 +43,8 @@ test.each([
   ['inward ticks and a grid', { tickDirection: 'in', hasGrid: true }],
   ['an L frame', { style: 'open' }],
   ['a panel with no axis line', { style: 'panel' }],
+  ['bold strokes', { strokeWidthPx: 5 }],
+  ['very bold strokes', { strokeWidthPx: 8 }],
   ['a dark figure', { isDark: true }],
   ['a tilt of 3°', { frame: createRotatedFrame(3) }],
 ])('taps snap to ticks and corners with %s', async (_, options) => {

@@ -3,32 +3,41 @@
 // levels and a `coverage`, the fraction of its length that has ink.
 import { computeMedian } from '../statistics';
 import { LineFit } from './lineFit';
-import { BAND_WIDTH_PX, linkPeaks } from './linkPeaks';
+import { linkPeaks } from './linkPeaks';
 import { RESPONSE_FILTERS, estimateContrastThreshold, findPeaks } from './peaks';
-import { computeProfiles, createStripProjection, unprojectSegment } from './profiles';
+import {
+  computeBandProfiles,
+  createStripProjection,
+  locateBand,
+  unprojectSegment,
+} from './profiles';
 import { OVERVIEW_REDUCTION, OVERVIEW_STROKE_RADIUS_PX } from './scales';
 import { measureLength, measureMaxOffset } from './segment';
 
+// Wide enough to average out noise and dots, and narrow enough to fit between ticks.
+const STRIP_BAND_LAYOUT = { bandWidth: 4, bandPitch: 4 };
 // A line along a segment may be tilted by about 8° from it.
 const MAX_RELATIVE_SLOPE = 0.15;
 // An edge beside a stroke with this fraction of its ink is the border of that stroke.
 const MIN_BORDERED_INK_RATIO = 0.3;
 
-function measureChainWidth(chain) {
-  return chain[chain.length - 1].x - chain[0].x + BAND_WIDTH_PX;
+function countSpannedBands(chain) {
+  return chain[chain.length - 1].x - chain[0].x + 1;
 }
 
-function convertChainToLine(chain, kind) {
+function convertChainToLine(chain, kind, bandLayout) {
   const fit = new LineFit(chain);
-  const width = measureChainWidth(chain);
-  const left = chain[0].x - BAND_WIDTH_PX / 2;
+  const [start, end] = [chain[0].x - 0.5, chain[chain.length - 1].x + 0.5].map(band => [
+    locateBand(bandLayout, band),
+    fit.predictY(band),
+  ]);
   return {
-    start: [left, fit.predictY(left)],
-    end: [left + width, fit.predictY(left + width)],
+    start,
+    end,
     kind,
     polarity: chain[0].polarity,
     contrast: computeMedian(chain.map(peak => peak.contrast)),
-    coverage: (chain.length * BAND_WIDTH_PX) / width,
+    coverage: chain.length / countSpannedBands(chain),
   };
 }
 
@@ -44,8 +53,8 @@ function isBorderOfStroke(edge, stroke) {
  * Returns the lines that run from left to right in `projection`, which is at the overview's scale,
  * in the bitmap's pixels. A line may be returned more than once. `minWidth` is in overview pixels.
  */
-export function traceLines(bitmap, projection, { maxSlope, minWidth }) {
-  const profiles = computeProfiles(bitmap.readPatch(projection), BAND_WIDTH_PX);
+export function traceLines(bitmap, projection, { bandLayout, maxSlope, minWidth }) {
+  const profiles = computeBandProfiles(bitmap.readPatch(projection), bandLayout);
   if (profiles.length === 0) {
     return [];
   }
@@ -54,15 +63,15 @@ export function traceLines(bitmap, projection, { maxSlope, minWidth }) {
   const [strokes, edges] = ['stroke', 'edge'].map(kind => {
     const bands = profiles.map((profile, band) =>
       findPeaks(RESPONSE_FILTERS[kind](profile, radius), { threshold, radius }).map(peak => ({
-        x: (band + 0.5) * BAND_WIDTH_PX,
+        x: band,
         y: peak.position,
         contrast: peak.contrast,
         polarity: peak.polarity,
       })),
     );
-    return linkPeaks(bands, maxSlope)
-      .filter(chain => measureChainWidth(chain) >= minWidth)
-      .map(chain => convertChainToLine(chain, kind));
+    return linkPeaks(bands, maxSlope * bandLayout.bandPitch)
+      .filter(chain => countSpannedBands(chain) * bandLayout.bandPitch >= minWidth)
+      .map(chain => convertChainToLine(chain, kind, bandLayout));
   });
   const panelEdges = edges.filter(edge => !strokes.some(stroke => isBorderOfStroke(edge, stroke)));
   return [...strokes, ...panelEdges].map(line => unprojectSegment(projection, line));
@@ -77,6 +86,7 @@ export function traceLinesAlong(bitmap, segment, { reachPx, detailScale, minLeng
     halfHeight: Math.ceil(reachPx * scale) + filterMargin,
   });
   return traceLines(bitmap, strip, {
+    bandLayout: STRIP_BAND_LAYOUT,
     maxSlope: MAX_RELATIVE_SLOPE,
     minWidth: minLengthFraction * strip.width,
   });
