@@ -1,3 +1,3 @@
-export default function stopServer() {
-  return globalThis.previewServer.close();
+export default function stopServers() {
+  return Promise.all(globalThis.previewServers.map(server => server.close()));
 }

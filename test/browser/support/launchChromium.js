@@ -15,8 +15,8 @@ function findChromium() {
   return executablePath;
 }
 
-function launchChromium(args = []) {
-  return chromium.launch({ executablePath: findChromium(), args });
+function launchChromium() {
+  return chromium.launch({ executablePath: findChromium() });
 }
 
 module.exports = { launchChromium };

@@ -29,6 +29,7 @@ export async function openApp(
   const getButton = name => page.getByRole('button', { name, exact: true });
   const pressButton = name =>
     contextOptions.hasTouch === false ? getButton(name).click() : getButton(name).tap();
+  const fillField = (name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
   const waitForStep = step => page.getByText(`Step ${step} of 9`).waitFor();
   const waitForFrames = () =>
     page.evaluate(
@@ -51,7 +52,18 @@ export async function openApp(
     waitForStep,
     waitForFrames,
     getImageBox,
-    fillField: (name, text) => page.getByRole('textbox', { name, exact: true }).fill(text),
+    fillField,
+
+    async completeStep(step) {
+      await waitForStep(step);
+      await pressButton('Next');
+      await waitForStep(step + 1);
+    },
+
+    async confirmAnchor(name, text) {
+      await fillField(`Value at ${name}`, text);
+      await pressButton(`Set ${name}`);
+    },
 
     /** Returns the page position of a pixel of the displayed image, which is `imageWidth` wide. */
     async locatePixel([pixelX, pixelY], imageWidth) {
