@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { CANVAS_COLORS } from '../theme/colors';
 
 const HALO_WIDTH_DP = 1;
 
 /** An unfilled stroke with a white halo, visible on any image. */
-export function HaloPath({ d, color, strokeWidth = 1.5 }) {
+export const HaloPath = memo(function HaloPath({ d, color, strokeWidth = 1.5 }) {
   const shared = { d, fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
   return (
     <>
@@ -12,4 +13,4 @@ export function HaloPath({ d, color, strokeWidth = 1.5 }) {
       <Path {...shared} stroke={color} strokeWidth={strokeWidth} />
     </>
   );
-}
+});

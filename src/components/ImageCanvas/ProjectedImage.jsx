@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { CANVAS_COLORS } from '../theme/colors';
 
@@ -8,7 +9,7 @@ import { CANVAS_COLORS } from '../theme/colors';
  * Both phones decode an image for its first layout size, so it is laid out at one physical pixel per
  * image pixel and is fitted and zoomed by transforms only.
  */
-export function ProjectedImage({ image, viewport, testID, onError }) {
+export const ProjectedImage = memo(function ProjectedImage({ image, viewport, testID, onError }) {
   const pixelRatio = PixelRatio.get();
   const toLayoutSize = (width, height) => ({
     width: width / pixelRatio,
@@ -55,7 +56,7 @@ export function ProjectedImage({ image, viewport, testID, onError }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },

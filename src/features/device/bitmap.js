@@ -2,6 +2,8 @@ import { createScaling } from '../measure/matrix';
 
 // Values of react-native-skia's enums, which cannot be imported without its native module.
 const ALPHA_TYPE_UNPREMULTIPLIED = 3;
+const BLEND_MODE_SOURCE = 1;
+const BLEND_MODE_SOURCE_OVER = 3;
 const CLIP_OP_INTERSECT = 1;
 const COLOR_TYPE_RGBA_8888 = 4;
 const FILTER_MODE_LINEAR = 1;
@@ -11,7 +13,7 @@ const IMAGE_FORMATS = { jpeg: 3, png: 4 };
 const JPEG_QUALITY = 92;
 
 /** Draws `image` on white through `projection`. The caller disposes of the returned surface. */
-function drawProjection(Skia, image, { matrix, width, height, sourceClip }) {
+function drawProjection(Skia, image, { matrix, width, height, sourceClip }, blendMode) {
   const surface = Skia.Surface.Make(width, height);
   if (!surface) {
     throw new Error(`Skia could not allocate a surface: width=${width}, height=${height}`);
@@ -23,7 +25,11 @@ function drawProjection(Skia, image, { matrix, width, height, sourceClip }) {
     const { x, y, w, h } = sourceClip;
     canvas.clipRect(Skia.XYWHRect(x, y, w, h), CLIP_OP_INTERSECT, false);
   }
-  canvas.drawImageOptions(image, 0, 0, FILTER_MODE_LINEAR, MIPMAP_MODE_NEAREST);
+  const paint = Skia.Paint();
+  paint.setAntiAlias(false);
+  paint.setBlendMode(blendMode);
+  canvas.drawImageOptions(image, 0, 0, FILTER_MODE_LINEAR, MIPMAP_MODE_NEAREST, paint);
+  paint.dispose();
   surface.flush();
   return surface;
 }
@@ -37,9 +43,11 @@ function convertSurfaceToImage(surface) {
 
 /**
  * Wraps a Skia image. A projection is { matrix, width, height, sourceClip? }, where `matrix` maps
- * this bitmap's pixels to the output's. Output that the bitmap does not cover is white.
+ * this bitmap's pixels to the output's. Output that the bitmap does not cover is white. An opaque
+ * image needs no blending, and draws faster without it.
  */
-function createBitmap(Skia, image) {
+function createBitmap(Skia, image, blendMode = BLEND_MODE_SOURCE) {
+  const drawImage = projection => drawProjection(Skia, image, projection, blendMode);
   return {
     width: image.width(),
     height: image.height(),
@@ -47,7 +55,7 @@ function createBitmap(Skia, image) {
     /** Returns the projected pixels as { width, height, data }, four RGBA bytes a pixel. */
     readPatch(projection) {
       const { width, height } = projection;
-      const patch = convertSurfaceToImage(drawProjection(Skia, image, projection));
+      const patch = convertSurfaceToImage(drawImage(projection));
       const data = patch.readPixels(0, 0, {
         width,
         height,
@@ -59,8 +67,7 @@ function createBitmap(Skia, image) {
     },
 
     /** Returns the projected bitmap, which the caller disposes of. */
-    projectCopy: projection =>
-      createBitmap(Skia, convertSurfaceToImage(drawProjection(Skia, image, projection))),
+    projectCopy: projection => createBitmap(Skia, convertSurfaceToImage(drawImage(projection))),
 
     /**
      * Returns the projected bitmap and disposes of this one before the snapshot is taken, so that
@@ -69,7 +76,7 @@ function createBitmap(Skia, image) {
     projectAndDispose(projection) {
       let surface;
       try {
-        surface = drawProjection(Skia, image, projection);
+        surface = drawImage(projection);
       } finally {
         image.dispose();
       }
@@ -94,7 +101,7 @@ export function decodeBitmap(Skia, data, maxSidePx = Infinity) {
   if (!image) {
     return null;
   }
-  const encoded = createBitmap(Skia, image);
+  const encoded = createBitmap(Skia, image, BLEND_MODE_SOURCE_OVER);
   const scale = Math.min(1, maxSidePx / Math.max(encoded.width, encoded.height));
   const width = Math.max(1, Math.round(encoded.width * scale));
   const height = Math.max(1, Math.round(encoded.height * scale));

@@ -5,13 +5,13 @@ import { CalibrationOverlay } from '../workspace/marking/CalibrationOverlay';
 import { MarkingCanvas } from '../workspace/marking/MarkingCanvas';
 import { countPoints } from '../workspace/project';
 import { selectActiveSeries, selectAxes, selectSeriesList } from '../workspace/selectors';
-import { selectSettings } from '../workspace/settingsSlice';
 import { useStepImage } from '../workspace/step/useStepImage';
 import { movePoint, setSelectedPoint } from '../workspace/workspaceSlice';
 import { PointsOverlay } from './PointsOverlay';
 import { addPointWithinLimit } from './digitizeThunks';
 import { createPointTool } from './pointTool';
 import { useDeletePoint } from './useDeletePoint';
+import { usePointSnap } from './usePointSnap';
 
 // Up to this many points can be redrawn on every frame of a pinch.
 const MAX_LIVE_POINT_COUNT = 200;
@@ -20,15 +20,14 @@ export function DigitizeCanvas({ ref, draftStore }) {
   const dispatch = useDispatch();
   const axes = useSelector(selectAxes);
   const { points, color } = useSelector(selectActiveSeries);
-  const { isSnapEnabled } = useSelector(selectSettings);
   const totalPointCount = useSelector(state => countPoints(selectSeriesList(state)));
   const stepImage = useStepImage(loadWorkingImage);
   const { bitmap, image } = stepImage;
 
   const tool = createPointTool({
     points,
-    bitmap,
-    isSnapEnabled,
+    imageSize: image,
+    snap: usePointSnap(bitmap, points),
     onAdd: point => dispatch(addPointWithinLimit(point)),
     onSelect: id => dispatch(setSelectedPoint(id)),
     onMove: point => dispatch(movePoint(point)),

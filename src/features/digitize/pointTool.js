@@ -1,5 +1,4 @@
 import { clampToContent, measureContentDistance } from '../../components/ImageCanvas/viewport';
-import { describeSeriesInk, snapPoint } from '../ink/points/snapPoint';
 import {
   findNearestPoint,
   fromWorkingPoint,
@@ -13,20 +12,8 @@ const SELECT_RADIUS_DP = 4;
 // A tap that snaps this close to a point selects it: a second point there would be invisible.
 const DUPLICATE_RADIUS_DP = 0.25;
 
-/** Adds, selects, moves and deletes the `points` of the active series on the working `bitmap`. */
-export function createPointTool({
-  points,
-  bitmap,
-  isSnapEnabled,
-  onAdd,
-  onSelect,
-  onMove,
-  onDelete,
-}) {
-  const snap = isSnapEnabled
-    ? tap => snapPoint(bitmap, { ...tap, seriesInk: describeSeriesInk(bitmap, points) })
-    : null;
-
+/** Adds, selects, moves and deletes the `points` of the active series. */
+export function createPointTool({ points, imageSize, snap, onAdd, onSelect, onMove, onDelete }) {
   function hitTest(position, radiusPx) {
     const point = findNearestPoint(points, position, radiusPx);
     return point && { id: point.id, position: fromWorkingPoint(point) };
@@ -35,7 +22,7 @@ export function createPointTool({
   function preview(gesture, previousDraft) {
     const { target, position, isTap, pixelsPerDp } = gesture;
     if (target && !isTap) {
-      return { type: 'move', id: target.id, position: clampToContent(position, bitmap) };
+      return { type: 'move', id: target.id, position: clampToContent(position, imageSize) };
     }
     if (
       target &&
@@ -43,7 +30,7 @@ export function createPointTool({
     ) {
       return { type: 'select', ...target };
     }
-    const placement = previewPlacement(gesture, previousDraft, { imageSize: bitmap, snap });
+    const placement = previewPlacement(gesture, previousDraft, { imageSize, snap });
     if (!placement) {
       return null;
     }
