@@ -8,7 +8,7 @@ const GRID_COST = 1.5;
 const TEXT_COST = 3;
 
 // Grey ink below these strengths is not clear ink, unless the series has been placed on such ink.
-const MIN_GREY_STRENGTH = 0.12;
+const MIN_GREY_STRENGTH = 0.18;
 const MIN_GRID_LIKE_STRENGTH = 0.35;
 
 // The reach is three standard deviations of a finger's slip.

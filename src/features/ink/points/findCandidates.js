@@ -7,6 +7,7 @@
 import { BLOB_QUALITY, describeBlob } from './describeBlob';
 import { findLineSections } from './findLineSections';
 import { findMarkers } from './findMarkers';
+import { findNearestInk } from './findNearestInk';
 import { createComponentFinder } from './inkComponents';
 import { measureDistancePx } from './inkPatch';
 
@@ -60,8 +61,8 @@ export function findCandidates(pyramid, reachPx, seriesStyle) {
   const seeds = candidates.filter(
     ({ shape, quality, qualityDeficit }) => !shape || quality + qualityDeficit < BLOB_QUALITY,
   );
-  // A star has no parallel edges, so a zoomed-in tap on one may have no other seed.
-  const tapSeeds = markers.length === 0 ? [{ point: pyramid.base.center, gapPx: 0 }] : [];
-  const blobs = findBlobs(pyramid, seeds.concat(tapSeeds));
+  // A star has no parallel edges and may have no outline, so the nearest ink is a seed too.
+  const nearestInk = markers.length === 0 ? findNearestInk(pyramid.base) : null;
+  const blobs = findBlobs(pyramid, nearestInk ? [nearestInk, ...seeds] : seeds).filter(isInReach);
   return removeMarkerParts(candidates, blobs).concat(blobs);
 }

@@ -1,6 +1,6 @@
-import { computeMedian } from '../statistics';
+import { computeMean, computeMedian } from '../statistics';
 import { findOutlines } from './findOutlines';
-import { measureInkColor } from './inkColor';
+import { measureHueDistance, measureInkColor } from './inkColor';
 import { PATCH_RADIUS, getSampleIndex, measureDistancePx, toWorkingPoint } from './inkPatch';
 import { MIN_INRADIUS } from './markerTemplates';
 
@@ -17,14 +17,25 @@ const MAX_CROSS_THICKNESS = 0.45;
 // How far past its end a stroke is checked for a continuation, and how far its centre line lies
 // inside the outline, in samples.
 const OVERSHOOT_DISTANCE = 3.2;
-const STROKE_INSET = 0.7;
+const STROKE_INSET = 0.8;
+
+// A continuation has at least this fraction of the contrast of the rim.
+const OVERSHOOT_CONTRAST_FRACTION = 0.4;
 
 // The fraction of stroke ends that may continue. A series's own line can prolong two of the four
 // arms of a cross, and two step plots that enclose a cell prolong half of its sides' ends.
 const MAX_OVERSHOOT = 0.5;
 const MAX_HOLLOW_OVERSHOOT = 0.35;
 
-// The interior is sampled at this fraction of the radius, towards every third probe.
+// A closed outline in several colours is pieced together from several series. It loses this much quality
+// per unit of mean hue distance beyond what JPEG noise causes.
+const HUE_SPREAD_PENALTY = 1.5;
+const NOISE_HUE_SPREAD = 0.06;
+
+// Every third probe is enough to measure the fill and the spread of the hue.
+const PROBE_STRIDE = 3;
+
+// The interior is sampled at this fraction of the radius.
 const INTERIOR_FRACTION = 0.3;
 
 // A marker with less contrast inside than this fraction of its rim's is hollow.
@@ -48,7 +59,7 @@ function measureOvershoot({ patch, shape, column, row, radius }, rimContrast) {
       column + strokeRadius * x + OVERSHOOT_DISTANCE * directionX,
       row + strokeRadius * y + OVERSHOOT_DISTANCE * directionY,
     );
-    return patch.contrast[index] > rimContrast / 2;
+    return patch.contrast[index] > OVERSHOOT_CONTRAST_FRACTION * rimContrast;
   });
   return continuing.length / (shape.strokeEnds.length || 1);
 }
@@ -57,7 +68,7 @@ function measureInteriorContrast({ patch, shape, column, row, radius }) {
   const distance = INTERIOR_FRACTION * radius;
   return computeMedian(
     shape.probes
-      .filter((_, index) => index % 3 === 1)
+      .filter((_, index) => index % PROBE_STRIDE === 1)
       .map(({ x, y }) => patch.contrast[getSampleIndex(column + distance * x, row + distance * y)]),
   );
 }
@@ -81,20 +92,30 @@ function measureGapPx({ patch, shape, column, row, radius }) {
   return gap * radius * patch.sampleSizePx;
 }
 
+function measureHueSpread(patch, inkIndices, meanColor) {
+  return computeMean(
+    inkIndices
+      .filter((_, position) => position % PROBE_STRIDE === 1)
+      .map(index => measureHueDistance(measureInkColor(patch, [index]), meanColor)),
+  );
+}
+
 function describeMarker(outline) {
   const { patch, shape, radius, deformation, quality, edges } = outline;
   const inkIndices = edges.map(edge => edge.inkIndex);
   const rimContrast = computeMedian(inkIndices.map(index => patch.contrast[index]));
+  const color = measureInkColor(patch, inkIndices);
+  const hueSpread = shape.isCross ? 0 : measureHueSpread(patch, inkIndices, color);
   return {
     point: toWorkingPoint(patch, outline),
     gapPx: measureGapPx(outline),
-    color: measureInkColor(patch, inkIndices),
+    color,
     sizePx: 2 * radius * patch.sampleSizePx,
     shape,
     relativeDeformation: deformation / radius,
     fill: Math.min(1, measureInteriorContrast(outline) / rimContrast),
     overshoot: measureOvershoot(outline, rimContrast),
-    quality,
+    quality: quality - HUE_SPREAD_PENALTY * Math.max(0, hueSpread - NOISE_HUE_SPREAD),
   };
 }
 

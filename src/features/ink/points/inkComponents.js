@@ -12,6 +12,9 @@ const NEIGHBOR_STEPS = [-1, 0, 1]
   .flatMap(row => [-1, 0, 1].map(column => row * PATCH_SIZE + column))
   .filter(step => step !== 0);
 
+// A point on the edge of the ink in one patch may be just beside it in a coarser one.
+const SEED_STEPS = [0, ...NEIGHBOR_STEPS];
+
 const IS_INTERIOR = Uint8Array.from({ length: SAMPLE_COUNT }, (_, index) =>
   [index % PATCH_SIZE, Math.floor(index / PATCH_SIZE)].every(
     coordinate => coordinate >= PATCH_BORDER && coordinate < PATCH_SIZE - PATCH_BORDER,
@@ -83,7 +86,8 @@ export function createComponentFinder(patch) {
   const components = [null];
   return point => {
     const { column, row } = toPatchPosition(patch, point);
-    const seed = getSampleIndex(column, row);
+    const index = getSampleIndex(column, row);
+    const seed = index + (SEED_STEPS.find(step => inkBits[index + step] & 1) ?? 0);
     if (inkBits[seed] & 1 && labels[seed] === 0) {
       const indices = floodFill(inkBits, labels, seed, components.length);
       components.push(indices && { patch, indices, ...measureMoments(contrast, indices) });

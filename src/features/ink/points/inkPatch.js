@@ -30,8 +30,11 @@ const PAPER_SAMPLE_INDICES = Array.from(
   (_, index) => index * PAPER_SAMPLE_STRIDE,
 );
 
-// Contrast (0 to 255) below which a sample is sensor or JPEG noise.
-const MIN_INK_CONTRAST = 14;
+// Ink has this many times the median contrast, which measures the noise and shading of the paper,
+// within bounds (0 to 255) that hold for a clean picture and for a patch crowded with ink.
+const NOISE_MULTIPLE = 3.5;
+const MIN_INK_THRESHOLD = 14;
+const MAX_INK_THRESHOLD = 36;
 
 // Ink ends where its contrast falls to this fraction of a neighbour's: just under half, so that a
 // line centred between two samples keeps both.
@@ -62,13 +65,22 @@ function computeContrast(data, paperColor) {
   return contrast;
 }
 
+function estimateInkThreshold(contrast) {
+  const noise = computeMedian(PAPER_SAMPLE_INDICES.map(index => contrast[index]));
+  return Math.min(
+    MAX_INK_THRESHOLD,
+    Math.max(MIN_INK_THRESHOLD, Math.round(NOISE_MULTIPLE * noise)),
+  );
+}
+
 function packInkBits(contrast) {
+  const threshold = estimateInkThreshold(contrast);
   const inkBits = new Int32Array(SAMPLE_COUNT);
   const twoRows = 2 * PATCH_SIZE;
   let bits = 0;
   for (let index = SAMPLE_COUNT - twoRows - 1; index >= twoRows; index--) {
     bits <<= 1;
-    if (contrast[index] >= MIN_INK_CONTRAST) {
+    if (contrast[index] >= threshold) {
       const limit = (contrast[index] / INK_EDGE_FRACTION) | 0;
       if (
         contrast[index - 2] < limit &&

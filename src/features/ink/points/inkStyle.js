@@ -19,20 +19,23 @@ function computeDifferenceCost(difference, { spread, weight }) {
   return weight * Math.log(1 + (difference * difference) / (spread * spread));
 }
 
+/** Resampling trades a thin line's strength for width, but keeps this product of the two. */
+export function getLineWeight({ sizePx, color }) {
+  return sizePx * color.strength;
+}
+
 function computeFormMismatch(first, second) {
-  const sizeRatio = first.sizePx / second.sizePx;
   if (first.shape && second.shape) {
     return (
       (first.shape === second.shape ? 0 : OTHER_SHAPE_COST) +
-      computeDifferenceCost(Math.log(sizeRatio), MARKER_SIZE) +
+      computeDifferenceCost(Math.log(first.sizePx / second.sizePx), MARKER_SIZE) +
       computeDifferenceCost(first.fill - second.fill, MARKER_FILL)
     );
   }
   if (first.shape || second.shape) {
     return MARKER_VERSUS_LINE_COST;
   }
-  // Resampling trades a thin line's strength for width, but keeps their product.
-  const weightRatio = (sizeRatio * first.color.strength) / second.color.strength;
+  const weightRatio = getLineWeight(first) / getLineWeight(second);
   return computeDifferenceCost(Math.log(weightRatio), LINE_WEIGHT);
 }
 

@@ -1,7 +1,7 @@
 import { readInkPatch } from './inkPatch';
 
 // The longest reach, in samples. The rest of a patch holds the markers at its limit.
-const MAX_REACH_SAMPLES = 15;
+export const MAX_REACH_SAMPLES = 15;
 
 // Samples along the figure's longer side. Lines are then 1 to 5 samples wide and most markers 5 to
 // 20, whatever the resolution of the picture.
