@@ -27,8 +27,8 @@ const OVERSHOOT_CONTRAST_FRACTION = 0.4;
 const MAX_OVERSHOOT = 0.5;
 const MAX_HOLLOW_OVERSHOOT = 0.35;
 
-// A closed outline in several colours is pieced together from several series. It loses this much quality
-// per unit of mean hue distance beyond what JPEG noise causes.
+// A closed outline in several colours is pieced together from several series. It loses this much
+// quality per unit of mean hue distance beyond what JPEG noise causes.
 const HUE_SPREAD_PENALTY = 1.5;
 const NOISE_HUE_SPREAD = 0.06;
 
