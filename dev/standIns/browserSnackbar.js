@@ -37,4 +37,4 @@ function show({ text, duration, marginBottom, backgroundColor, textColor, action
 }
 
 /** A stand-in for `react-native-snackbar`. */
-export const browserSnackbar = { LENGTH_LONG: 4000, show, dismiss };
+export const browserSnackbar = { LENGTH_LONG: 2750, show, dismiss };

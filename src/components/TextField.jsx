@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { createStylesHook } from './theme/createStylesHook';
 import { RADIUS, SPACING } from './theme/tokens';
 
 /** An outlined field with its label inside. The caller shows the error's text beside it. */
-export function TextField({ label, hasError, style, onFocus, onBlur, ...props }) {
+export function TextField({ label, hasError, style, contentStyle, onFocus, onBlur, ...props }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocus() {
@@ -31,6 +32,8 @@ export function TextField({ label, hasError, style, onFocus, onBlur, ...props })
         disableFullscreenUI
         returnKeyType="done"
         style={styles.input}
+        // Paper leaves the same room for the label at every text size.
+        contentStyle={[{ marginTop: Math.max(0, fontScale - 1) * SPACING.lg }, contentStyle]}
         underlineStyle={styles.underline}
         onFocus={handleFocus}
         onBlur={handleBlur}

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { version } from '../../package.json';
 import { waitForCanvas } from '../support/canvasActions';
 import { failOperations } from '../support/createTestDevice';
 import { buildProject, buildUncalibratedProject } from '../support/projectBuilders';
@@ -72,4 +73,10 @@ test('a failed duplication is reported', async () => {
   await chooseAction('Pump', 'Duplicate');
 
   await waitFor(() => expect(device.Snackbar.current?.text).toMatch(/couldn't be duplicated/));
+});
+
+test("About gives the package's version", async () => {
+  await pressButton('About');
+
+  expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
 });

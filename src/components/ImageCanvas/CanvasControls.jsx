@@ -4,19 +4,27 @@ import { Text } from 'react-native-paper';
 import { IconButton } from '../IconButton';
 import { CANVAS_COLORS } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { useAnnouncement } from '../useAnnouncement';
 
 // The hint lies over the canvas, where larger text would cover the image.
 const MAX_HINT_FONT_SCALE = 1.2;
 
 /** The hint above the image, and `buttons` and "Fit to screen" in the bottom right corner. */
-export const CanvasControls = memo(function CanvasControls({ hint, buttons, direction, onFit }) {
+export const CanvasControls = memo(function CanvasControls({
+  hint,
+  hasHint,
+  buttons,
+  direction,
+  onFit,
+}) {
+  useAnnouncement(hint);
   return (
     <>
-      <View style={styles.hintRow}>
+      <View style={[styles.hintRow, !hasHint && styles.hidden]}>
         <View style={styles.hint}>
           <Text
             variant="caption"
-            aria-live="polite"
+
             maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
             style={styles.hintText}
           >
@@ -46,6 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  hidden: { display: 'none' },
   hint: {
     paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.md,

@@ -42,7 +42,7 @@ function MeasuredCanvas({
   const [phase, setPhase] = useState('idle');
   // A keyboard or a message can resize the canvas; the image must not move under a contact.
   const size = useFrozenValue(layoutSize, phase !== 'idle');
-  const { viewport, buttonDirection, pinchCamera, resetCamera } = useViewport(
+  const { viewport, buttonDirection, hasHint, pinchCamera, resetCamera } = useViewport(
     size,
     image.projection,
     marginDp,
@@ -102,6 +102,7 @@ function MeasuredCanvas({
       {buttonDirection && (
         <CanvasControls
           hint={hint}
+          hasHint={hasHint}
           buttons={buttons}
           direction={buttonDirection}
           onFit={resetCamera}

@@ -14,7 +14,7 @@ export function useFrozenValue(value, isFrozen) {
 export function useViewport(canvasSize, { width, height }, marginDp) {
   const [camera, setCamera] = useState(FITTED_CAMERA);
   const contentSize = useMemo(() => ({ width, height }), [width, height]);
-  const { fitArea, buttonDirection } = useMemo(
+  const { fitArea, buttonDirection, hasHint } = useMemo(
     () => computeCanvasLayout(canvasSize, contentSize, marginDp),
     [canvasSize, contentSize, marginDp],
   );
@@ -25,6 +25,7 @@ export function useViewport(canvasSize, { width, height }, marginDp) {
   return {
     viewport,
     buttonDirection,
+    hasHint,
     pinchCamera: pinch => setCamera(previous => applyPinch(previous, pinch, fitArea, contentSize)),
     resetCamera: useCallback(() => setCamera(FITTED_CAMERA), []),
   };

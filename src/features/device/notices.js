@@ -4,6 +4,9 @@ import { NOTICE_COLORS } from '../../components/theme/colors';
 const BOTTOM_MARGIN_DP = 116;
 const MAX_LINE_COUNT = 4;
 
+// The library's long duration is under three seconds, too short to read a notice and act on it.
+const ACTION_DURATION_MS = 6000;
+
 /** Short notices, over `react-native-snackbar`. */
 export function createNotices(Snackbar, { AccessibilityInfo, Keyboard, Platform }) {
   return {
@@ -13,7 +16,7 @@ export function createNotices(Snackbar, { AccessibilityInfo, Keyboard, Platform 
       Keyboard.dismiss();
       Snackbar.show({
         text,
-        duration: Snackbar.LENGTH_LONG,
+        duration: action ? ACTION_DURATION_MS : Snackbar.LENGTH_LONG,
         numberOfLines: MAX_LINE_COUNT,
         marginBottom: BOTTOM_MARGIN_DP,
         backgroundColor: NOTICE_COLORS.background,

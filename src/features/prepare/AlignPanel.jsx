@@ -4,6 +4,7 @@ import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Spinner } from '../../components/Spinner';
 import { SPACING } from '../../components/theme/tokens';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { RotationSlider } from './RotationSlider';
 import { describeAlignment, formatAngle } from './describeAlignment';
 
@@ -18,12 +19,14 @@ export function AlignPanel({
   onToggleLevel,
   onOpenCorners,
 }) {
+  const status = describeAlignment(geometry, searchOutcome);
+  useAnnouncement(status);
   return (
     <>
       <View style={styles.row}>
         {searchOutcome === 'searching' && <Spinner label="Looking for the axes" />}
-        <Text variant="label" aria-live="polite" style={styles.status}>
-          {describeAlignment(geometry, searchOutcome)}
+        <Text variant="label" style={styles.status}>
+          {status}
         </Text>
         <Text variant="largeNumber">{formatAngle(shownRotationDeg)}</Text>
       </View>

@@ -42,6 +42,11 @@ export function AlignScreen({ step }) {
     setActiveTool(tool);
   }
 
+  function previewRotation(angleDeg) {
+    alignment.cancelSearch();
+    setSlidingRotationDeg(angleDeg);
+  }
+
   const applyRotation = angleDeg => applyChanges({ rotationDeg: normalizeRotation(angleDeg) });
 
   if (activeTool === 'corners') {
@@ -69,7 +74,7 @@ export function AlignScreen({ step }) {
           shownRotationDeg={rotationDeg}
           searchOutcome={alignment.searchOutcome}
           isLeveling={isLeveling}
-          onPreviewRotation={setSlidingRotationDeg}
+          onPreviewRotation={previewRotation}
           onRotate={applyRotation}
           onTurn={turns => applyChanges({ quarterTurns: (geometry.quarterTurns + turns + 4) % 4 })}
           onToggleLevel={() => selectTool(isLeveling ? null : 'level')}

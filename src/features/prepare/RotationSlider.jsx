@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Chip } from '../../components/Chip';
@@ -17,11 +18,29 @@ const toRotation = sliderValue =>
 /** Calls `onPreview` while the thumb moves, and `onChange` on its release or a button press. */
 export function RotationSlider({ rotationDeg, onPreview, onChange }) {
   const { colors } = useTheme();
+  const isSliding = useRef(false);
+
+  function handleValueChange(value) {
+    if (isSliding.current) {
+      onPreview(toRotation(value));
+    } else if (Math.abs(toRotation(value) - rotationDeg) > 0.75 * STEP_DEG) {
+      // A screen reader changes the value without sliding. A smaller change is only the slider
+      // rounding `rotationDeg` to its step.
+      onChange(toRotation(value));
+    }
+  }
+
+  function handleSlidingComplete(value) {
+    isSliding.current = false;
+    onChange(toRotation(value));
+  }
+
   return (
     <View style={styles.row}>
       <Chip label="−0.1°" onPress={() => onChange(rotationDeg - STEP_DEG)} />
       <Slider
         accessibilityLabel="Rotation"
+        accessibilityValue={{ text: formatAngle(rotationDeg) }}
         aria-valuemin={-MAX_ROTATION_DEG}
         aria-valuemax={MAX_ROTATION_DEG}
         aria-valuenow={Math.round(rotationDeg)}
@@ -34,8 +53,9 @@ export function RotationSlider({ rotationDeg, onPreview, onChange }) {
         maximumTrackTintColor={colors.fieldBorder}
         thumbTintColor={colors.primary}
         style={styles.slider}
-        onValueChange={value => onPreview(toRotation(value))}
-        onSlidingComplete={value => onChange(toRotation(value))}
+        onSlidingStart={() => (isSliding.current = true)}
+        onValueChange={handleValueChange}
+        onSlidingComplete={handleSlidingComplete}
       />
       <Chip label="+0.1°" onPress={() => onChange(rotationDeg + STEP_DEG)} />
     </View>

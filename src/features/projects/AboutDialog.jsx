@@ -1,5 +1,5 @@
 import { Text } from 'react-native-paper';
-import { version } from '../../../package.json';
+import { version } from '../../../app.json';
 import { Dialog } from '../../components/Dialog';
 import { MutedText } from '../../components/MutedText';
 

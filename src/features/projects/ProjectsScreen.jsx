@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { Spinner } from '../../components/Spinner';
 import { SPACING } from '../../components/theme/tokens';
 import { SaveFailureBanner } from '../workspace/SaveFailureBanner';
 import { startNewProject } from '../workspace/workspaceSlice';
@@ -28,6 +29,9 @@ export function ProjectsScreen() {
     <Screen>
       <ProjectsHeader />
       <SaveFailureBanner />
+      {!list.summaries && !list.hasLoadFailed && (
+        <Spinner label="Loading your plots" style={styles.spinner} />
+      )}
       {list.hasLoadFailed && (
         <EmptyState
           icon="alert-circle-outline"
@@ -63,4 +67,7 @@ export function ProjectsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ fab: { position: 'absolute', margin: SPACING.lg } });
+const styles = StyleSheet.create({
+  spinner: { flex: 1 },
+  fab: { position: 'absolute', margin: SPACING.lg },
+});
