@@ -25,7 +25,7 @@ const OVERSHOOT_CONTRAST_FRACTION = 0.4;
 // The fraction of stroke ends that may continue. A series's own line can prolong two of the four
 // arms of a cross, and two step plots that enclose a cell prolong half of its sides' ends.
 const MAX_OVERSHOOT = 0.5;
-const MAX_HOLLOW_OVERSHOOT = 0.35;
+const MAX_HOLLOW_OVERSHOOT = 0.45;
 
 // A closed outline in several colours is pieced together from several series. It loses this much
 // quality per unit of mean hue distance beyond what JPEG noise causes.
