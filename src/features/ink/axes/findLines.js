@@ -16,7 +16,7 @@ const MAX_LINE_COUNT = 14;
 // Lines closer than this, in overview pixels, are responses to the same ink.
 const DUPLICATE_DISTANCE_PX = 4;
 // Above this contrast all strokes rank alike, so that a bold data line does not outrank an axis.
-const SATURATING_CONTRAST = 30;
+const SATURATING_CONTRAST = 50;
 // An edge is more often the page's or a shadow's than the plot's.
 const EDGE_STRENGTH = 0.35;
 

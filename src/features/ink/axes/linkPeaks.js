@@ -4,8 +4,10 @@ import { LineFit } from './lineFit';
 
 // How far a peak may lie from the line through the earlier ones. Curves exceed it and break up.
 const LINK_TOLERANCE_PX = 0.9;
+// A lens, or a page that is not quite flat, bows a long line.
+const BOW_TOLERANCE_PX_PER_PEAK = 0.012;
 // Bridges markers, crossing curves and the gaps of dashed lines.
-const MAX_GAP_BANDS = 6;
+const MAX_GAP_BANDS = 4;
 // A line ends with this many consecutive peaks, so that it does not extend into a tick label.
 const MIN_END_RUN_BANDS = 3;
 // Chains grow in both directions, so most bands need not seed any.
@@ -51,7 +53,8 @@ function extendChain(bands, fit, { firstBand, direction, polarity }) {
   let confirmedCount = 0;
   for (let band = firstBand; band >= 0 && band < bands.length; band += direction) {
     const y = fit.predictY(band);
-    const peak = findNearestPeak(bands[band], y, LINK_TOLERANCE_PX, polarity);
+    const tolerance = LINK_TOLERANCE_PX + BOW_TOLERANCE_PX_PER_PEAK * fit.count;
+    const peak = findNearestPeak(bands[band], y, tolerance, polarity);
     if (peak) {
       fit.addPoint(peak);
       chain.push(peak);

@@ -8,6 +8,9 @@ export const TICK_BASE = { start: 2, end: 5 };
 // A grid line as dark as a tick hides it, and counts as a major tick of this length. A fainter one
 // counts for less than its share, as minor ticks have grid lines too.
 const GRID_LINE_WEIGHT_PX = 10;
+// Ink is measured against the clearer side of a stroke, so that adjacent ticks do not weaken it.
+// This bound, a multiple of the two-sided contrast, keeps noise beside a tick from gaining by it.
+const MAX_INK_RATIO = 3;
 
 /** Returns the mean contrast of the three samples of `row` around `index`, which grows with width. */
 function measureInk(row, index, polarity) {
@@ -34,8 +37,10 @@ function findCrossing(values, startIndex, level) {
  * about twice as much for a major tick as for a minor one. `gridContrast` is the ink that continues
  * through all of `rows`.
  */
-export function measureTick(rows, { position, polarity }) {
-  const inks = rows.map(row => measureInk(row, Math.floor(position), polarity));
+export function measureTick(rows, { position, polarity, contrast }) {
+  const inks = rows.map(row =>
+    Math.min(MAX_INK_RATIO * contrast, measureInk(row, Math.floor(position), polarity)),
+  );
   // The median ignores both a thick axis in the first row and a label in the last one.
   const tickContrast = computeMedian(inks.slice(TICK_BASE.start, TICK_BASE.end));
   const baseDistance = inks.indexOf(tickContrast, TICK_BASE.start);

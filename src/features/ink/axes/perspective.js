@@ -12,7 +12,7 @@ import {
   measureFraction,
   measureLength,
 } from './segment';
-import { isCorner, isRightAngle } from './selectAxes';
+import { isCorner, isRightAngle } from './axisPairs';
 import { estimateTickConvergence } from './tickSpacing';
 
 // Lines that converge faster than this are data, such as a fan of fits through the origin.
@@ -29,11 +29,21 @@ const MIN_LINE_ERROR_PX = 0.05;
 const TICK_SEARCH_MARGIN = 0.05;
 // A tick out of place by some fraction of the axis changes the convergence four times as much.
 const TICK_ERROR_GAIN = 4;
-// Axes at an exact right angle are better evidence than ticks, and worse than a second line.
-const RIGHT_ANGLE_ERROR = 0.0005;
 
-// Ticks outvote a right angle, which a photo can have by chance.
-const VOTES = { line: 1, frameSide: 2, rightAngle: 2, ticks: 2.5 };
+// In order of how seldom each occurs by chance.
+const VOTES = { line: 1, rightAngle: 2, ticks: 2.5, frameSide: 4 };
+
+// Axes at an exact right angle suggest no perspective. The error ranks this below a second line and
+// above ticks.
+const RIGHT_ANGLE_ESTIMATE = {
+  convergence: 0,
+  tolerance: 0,
+  error: 0.0005,
+  voteCount: VOTES.rightAngle,
+};
+
+// Opposite sides that differ in length by less than this fraction are parallel.
+const MIN_CONVERGENCE = 0.002;
 
 /** Returns the matrix that maps (1, 0) and (0, 1) to the ends of two segments with one start. */
 function createBasis({ start: [x, y], end: firstEnd }, { end: secondEnd }) {
@@ -102,33 +112,36 @@ function listTickEstimates(bitmap, { axis, ray, crossRay }) {
     : [{ convergence, tolerance: error, error, voteCount: VOTES.ticks }];
 }
 
-function listRightAngleEstimates({ ray, crossRay }) {
-  return isRightAngle(ray, crossRay)
-    ? [{ convergence: 0, tolerance: 0, error: RIGHT_ANGLE_ERROR, voteCount: VOTES.rightAngle }]
-    : [];
+/** `estimates` has one list for each axis. A right angle is evidence only if both lists agree. */
+function resolveConvergences(axes, estimates) {
+  const isParallel = axisEstimates =>
+    Math.abs(findConsensus([RIGHT_ANGLE_ESTIMATE, ...axisEstimates])) < MIN_CONVERGENCE;
+  return isRightAngle(...axes) && estimates.every(isParallel)
+    ? [0, 0]
+    : estimates.map(findConsensus);
 }
 
 /**
- * Returns { convergences, matrix } for the two lines `axes`, or null if the other `lines` and the
- * ticks leave either convergence unknown. `matrix` maps the page to the bitmap: (0, 0) to the
- * intersection of the axes, and its x and y axes to the first and the second of `axes`.
+ * Returns { matrix, vanishingPointCount } for the two lines `axes`, or null if the other `lines`
+ * and the ticks leave either convergence unknown. `matrix` maps the page to the bitmap: (0, 0) to
+ * the intersection of `axes`, and the page's x and y axes to the first and the second of them.
  */
 export function estimatePerspective(bitmap, { axes, lines }) {
   const origin = intersectLines(...axes);
   const rays = axes.map(axis => createRay(origin, axis));
-  const convergences = axes.map((axis, index) => {
+  const estimates = axes.map((axis, index) => {
     const context = { axis, ray: rays[index], crossRay: rays[1 - index] };
-    return findConsensus([
-      ...listRightAngleEstimates(context),
-      ...listLineEstimates(lines, context),
-      ...listTickEstimates(bitmap, context),
-    ]);
+    return [...listLineEstimates(lines, context), ...listTickEstimates(bitmap, context)];
   });
+  const convergences = resolveConvergences(axes, estimates);
   if (convergences.includes(null)) {
     return null;
   }
   const matrix = composeMatrices([1, 0, 0, 0, 1, 0, ...convergences, 1], createBasis(...rays));
-  return { convergences, matrix };
+  const vanishingPointCount = convergences.filter(
+    value => Math.abs(value) >= MIN_CONVERGENCE,
+  ).length;
+  return { matrix, vanishingPointCount };
 }
 
 /** Returns the vertices, in order, of the smallest rectangle on the page that holds `points`. */

@@ -7,7 +7,7 @@ import { orderCorners } from './orderCorners';
 import { computeBoundingQuad, estimatePerspective } from './perspective';
 import { computeSearchRegion } from './searchRegion';
 import { intersectLines, measureFraction, measureLength, measureTiltDeg } from './segment';
-import { isCorner, isRightAngle, selectAxes } from './selectAxes';
+import { isCorner, isRightAngle, listAxisPairs } from './axisPairs';
 import { selectGridLine } from './selectGridLine';
 import { validateCorners } from './validateCorners';
 
@@ -17,8 +17,6 @@ const CROP_MARGIN_FRACTION = 0.015;
 const MIN_ROTATION_DEG = 0.03;
 // Anti-aliasing can give a level line in a small picture this much rise.
 const MIN_RISE_PX = 0.35;
-// Opposite sides that differ in length by less than this fraction need no perspective correction.
-const MIN_CONVERGENCE = 0.002;
 
 /** Returns the ends of `axis`, each moved to the corner that one of `lines` makes there, if any. */
 function locateAxisEnds(axis, lines) {
@@ -49,14 +47,11 @@ function proposeFromAxes(bitmap, { axes, lines }) {
   if (!perspective) {
     return null;
   }
-  const convergingAxisCount = perspective.convergences.filter(
-    convergence => Math.abs(convergence) >= MIN_CONVERGENCE,
-  ).length;
-  if (convergingAxisCount === 0 && isRightAngle(...axes)) {
+  if (perspective.vanishingPointCount === 0 && isRightAngle(...axes)) {
     return proposeRotation(longerAxis);
   }
   // Parallel lines that cross a grid at a slant are data, such as the flanks of a wave.
-  if (convergingAxisCount < 2 && !isCorner(...axes)) {
+  if (perspective.vanishingPointCount < 2 && !isCorner(...axes)) {
     return null;
   }
   const axisEnds = axes.flatMap(axis => locateAxisEnds(axis, lines));
@@ -79,8 +74,12 @@ export async function proposeAlignment(sourceBitmap, { crop, yieldControl }) {
   const lines = [...horizontalLines, ...findLines(sourceBitmap, region, 'vertical')];
   await yieldControl();
 
-  const axes = selectAxes(lines);
-  const proposal = axes && proposeFromAxes(sourceBitmap, { axes, lines });
+  for (const axes of listAxisPairs(lines)) {
+    const proposal = proposeFromAxes(sourceBitmap, { axes, lines });
+    if (proposal) {
+      return proposal;
+    }
+  }
   const gridLine = selectGridLine(lines);
-  return proposal ?? (gridLine && proposeRotation(gridLine));
+  return gridLine && proposeRotation(gridLine);
 }

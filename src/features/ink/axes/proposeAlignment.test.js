@@ -88,6 +88,18 @@ describe('a photo taken at an angle', () => {
     expect(measureResidualPx(bitmap, proposal, SKEWED_FRAME)).toBeLessThan(1);
   });
 
+  test('is rectified when one corner is a right angle by chance', async () => {
+    const frame = [
+      [130, 120],
+      [820, 170],
+      [880, 640],
+      [130, 640],
+    ];
+    const bitmap = await drawAxes({ frame, ticks: [] });
+    const proposal = await proposeAlignment(bitmap, OPTIONS);
+    expect(measureResidualPx(bitmap, proposal, frame)).toBeLessThan(0.3);
+  });
+
   test('is rectified when the crop touches the frame', async () => {
     const bitmap = await drawAxes({ frame: SKEWED_FRAME });
     const crop = { x: 130, y: 120, w: 750, h: 520 };

@@ -21,9 +21,9 @@ const OUTLIER_MULTIPLIER = 3;
 const REFIT_COUNT = 3;
 // The median residual of a straight line is its noise, plus the steps of the pixel grid, plus the
 // bow that a lens gives to a long one. Beyond the noise limit it is a row of text or of markers.
-const MAX_NOISE_PX = 0.6;
+const MAX_NOISE_PX = 0.9;
 const MAX_ALIASING_PX = 0.15;
-const MAX_BOW_FRACTION = 0.0004;
+const MAX_BOW_FRACTION = 0.001;
 
 function measureResidual(fit, { x, y }) {
   return Math.abs(y - fit.predictY(x));
@@ -75,8 +75,8 @@ export function refineLine(bitmap, tracedLine, detailScale) {
     fit = refitWithoutOutliers(fit, samples);
   }
   const residual = measureMedianResidual(fit, samples);
-  const noise = Math.min(measureNoise(samples), MAX_NOISE_PX);
-  if (residual > noise + MAX_ALIASING_PX + MAX_BOW_FRACTION * strip.width) {
+  const noise = measureNoise(samples);
+  if (noise > MAX_NOISE_PX || residual > noise + MAX_ALIASING_PX + MAX_BOW_FRACTION * strip.width) {
     return null;
   }
   return unprojectSegment(strip, {

@@ -17,7 +17,8 @@ const INTERVAL_PATTERNS = [
 ];
 
 // Three ticks fit any perspective, so a fourth is needed to confirm it.
-const MIN_MATCH_COUNT = 4;
+const PROJECTION_PARAMETER_COUNT = 3;
+const MIN_MATCH_COUNT = PROJECTION_PARAMETER_COUNT + 1;
 // Of the axis. A shorter run of ticks extrapolates poorly.
 const MIN_SPAN_FRACTION = 0.5;
 // A run starts from two of the first ticks; the others among them may be stray marks.
@@ -102,7 +103,9 @@ function evaluateMatches(matches, tolerance) {
   }
   const { convergence, residuals } = fitProjection(matches);
   const maxResidual = Math.max(...residuals);
-  if (maxResidual <= tolerance) {
+  // The fit absorbs most of the error of a few ticks.
+  const residualShare = Math.sqrt(1 - PROJECTION_PARAMETER_COUNT / matches.length);
+  if (maxResidual <= residualShare * tolerance) {
     return { convergence, score: score - computeMean(residuals) / tolerance };
   }
   return evaluateMatches(
