@@ -95,8 +95,8 @@ function listAxisLines({ style, ticks, tickDirection, hasGrid }, palette) {
 }
 
 /**
- * Resolves to the bytes of a PNG. `style` is 'box', 'open' (an L frame), 'panel' (a shaded area with
- * no axis line) or 'none'. `dataLines` are { from, to, color } in plot coordinates.
+ * Resolves to the bytes of a PNG. `style` is 'box', 'open' (an L frame), 'panel' (a shaded area
+ * with no axis line) or 'none'. `dataLines` are { from, to, color } in plot coordinates.
  */
 export async function drawAxesPng({
   frame = UPRIGHT_FRAME,

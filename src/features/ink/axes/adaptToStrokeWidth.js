@@ -3,6 +3,7 @@
 import { computeMedian, findMaxBy } from '../statistics';
 import { computeStrokeResponse, findPeaks } from './peaks';
 import { computeBandProfiles, createStripProjection, unprojectSegment } from './profiles';
+import { interpolatePoint } from './segment';
 
 // The widest stroke that the filters measure well, at half of its contrast.
 const MAX_STROKE_WIDTH_PX = 4;
@@ -32,13 +33,22 @@ function measurePeakRange(response, { position, contrast, polarity }) {
   return { top, bottom };
 }
 
+/** Beyond the bitmap a patch is white, so a dark margin around the page would pass for a stroke. */
+function isNearBorder({ width, height }, line, distancePx) {
+  const [x, y] = interpolatePoint(line, 0.5);
+  return Math.min(x, y, width - x, height - y) < distancePx;
+}
+
 /**
  * Returns the traced `line` with the `scale` at which to measure it and its ticks. If it is part of
  * a bold stroke, it is moved to the stroke's centre and its scale is below `detailScale`.
  */
 export function adaptToStrokeWidth(bitmap, line, detailScale) {
   const thinLine = { ...line, scale: detailScale };
-  if (line.contrast < MIN_BOLD_CONTRAST) {
+  if (
+    line.contrast < MIN_BOLD_CONTRAST ||
+    isNearBorder(bitmap, line, STRIP_HALF_HEIGHT_PX / detailScale)
+  ) {
     return thinLine;
   }
   const strip = createStripProjection(line, {

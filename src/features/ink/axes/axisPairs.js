@@ -9,7 +9,7 @@ const MAX_SKEW_PENALTY = 0.7;
 // The skew that measurement and a scanner's feed leave in a right angle.
 const RIGHT_ANGLE_TOLERANCE_DEG = 0.15;
 // How far from its end, as a fraction of its length, an axis may meet the other one at a corner.
-const CORNER_TOLERANCE = 0.08;
+const CORNER_TOLERANCE = 0.1;
 // Detached axes stop short of their intersection by up to this fraction of their length.
 const MAX_GAP_FRACTION = 0.3;
 // Lines that end at a corner, or meet at an exact right angle, are seldom data.

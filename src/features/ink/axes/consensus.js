@@ -1,5 +1,5 @@
-// Combines estimates of one convergence. An estimate is { convergence, tolerance, error, voteCount }:
-// it votes for any value within `tolerance`, and `error` is its typical error when it is right.
+// Combines estimates { convergence, tolerance, error, voteCount } of one convergence. Each votes
+// for any value within `tolerance`, and `error` is its typical error when it is right.
 import { computeSum, findMaxBy } from '../statistics';
 
 // A lone line has one vote. It may be data, so it needs a second estimate that agrees.

@@ -6,7 +6,7 @@ import { measureLength, measureSkewDeg, measureTiltDeg } from './segment';
 
 // A tilt is reported when it moves a value by more than this fraction of its axis's span.
 const MAX_ERROR_FRACTION = 0.005;
-// How far an anchor placed by hand may be from its line, as a fraction of the picture's longer side.
+// How far an unsnapped anchor may be from its line, as a fraction of the picture's longer side.
 const ANCHOR_TOLERANCE_FRACTION = 0.01;
 // Lines further than this from a right angle show perspective, which a rotation cannot correct.
 const MAX_SKEW_DEG = 0.3;

@@ -56,7 +56,7 @@ test('the order of the anchors does not change the correction', async () => {
   expect(detectTilt(bitmap, axes).correctionDeg).toBeCloseTo(1, 1);
 });
 
-test('anchors at different positions along the grid lines of a straight plot give null', async () => {
+test('anchors staggered along the grid lines of a straight plot give null', async () => {
   const bitmap = await drawAxes({ hasGrid: true });
   const anchors = [
     [0, 0],

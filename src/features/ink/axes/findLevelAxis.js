@@ -28,14 +28,14 @@ function findLevelLines(rows, left, right) {
 }
 
 /**
- * Returns the strongest line that is parallel to the segment `window` and within `reachPx` of it,
+ * Returns the strongest line that is parallel to `searchWindow` and within `reachPx` of it,
  * or null. The median along each row reveals an axis that cannot be traced, because it is fainter
  * than the noise or than its own dense ticks.
  */
-export function findLevelAxis(bitmap, window, { reachPx, detailScale }) {
+export function findLevelAxis(bitmap, searchWindow, { reachPx, detailScale }) {
   const middlePart = {
-    start: interpolatePoint(window, 0.5 - HALF_LENGTH_FRACTION),
-    end: interpolatePoint(window, 0.5 + HALF_LENGTH_FRACTION),
+    start: interpolatePoint(searchWindow, 0.5 - HALF_LENGTH_FRACTION),
+    end: interpolatePoint(searchWindow, 0.5 + HALF_LENGTH_FRACTION),
   };
   const reach = reachPx * detailScale;
   const halfHeight = Math.ceil(reach) + 2 * DETAIL_STROKE_RADIUS_PX;

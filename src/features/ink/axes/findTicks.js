@@ -5,7 +5,7 @@ import { findMaxBy } from '../statistics';
 import { measureAxisRange } from './measureAxisRange';
 import { TICK_BASE, measureTick } from './measureTick';
 import { computeStrokeResponse, estimateContrastThreshold, findPeaks } from './peaks';
-import { computeRowProfiles, createStripProjection } from './profiles';
+import { BYTES_PER_PIXEL, computeRowProfiles, createStripProjection } from './profiles';
 import { DETAIL_STROKE_RADIUS_PX } from './scales';
 import { measureFraction, measureLength } from './segment';
 
@@ -31,8 +31,8 @@ function averageProfiles(profiles) {
 
 /** Returns whether the stroke at (`column`, `row`) differs in hue from the background beside it. */
 function isStrokeColored({ width, data }, column, row) {
-  const strokeOffset = 4 * (row * width + column);
-  const backgroundOffset = strokeOffset + 4 * DETAIL_STROKE_RADIUS_PX;
+  const strokeOffset = BYTES_PER_PIXEL * (row * width + column);
+  const backgroundOffset = strokeOffset + BYTES_PER_PIXEL * DETAIL_STROKE_RADIUS_PX;
   const contrasts = [0, 1, 2].map(channel =>
     Math.abs(data[strokeOffset + channel] - data[backgroundOffset + channel]),
   );

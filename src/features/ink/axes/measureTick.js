@@ -12,7 +12,7 @@ const GRID_LINE_WEIGHT_PX = 10;
 // This bound, a multiple of the two-sided contrast, keeps noise beside a tick from gaining by it.
 const MAX_INK_RATIO = 3;
 
-/** Returns the mean contrast of the three samples of `row` around `index`, which grows with width. */
+/** Returns the mean contrast of three samples of `row` around `index`. It grows with width. */
 function measureInk(row, index, polarity) {
   const background = Math.max(
     polarity * row[index - DETAIL_STROKE_RADIUS_PX],

@@ -3,6 +3,7 @@
 // signed distance from the origin to that point: 0 without perspective.
 import { applyMatrix, composeMatrices, invertMatrix } from '../../measure/matrix';
 import { findMaxBy } from '../statistics';
+import { isCorner, isRightAngle } from './axisPairs';
 import { findConsensus } from './consensus';
 import { findTicks } from './findTicks';
 import {
@@ -12,7 +13,6 @@ import {
   measureFraction,
   measureLength,
 } from './segment';
-import { isCorner, isRightAngle } from './axisPairs';
 import { estimateTickConvergence } from './tickSpacing';
 
 // Lines that converge faster than this are data, such as a fan of fits through the origin.
@@ -20,10 +20,11 @@ const MAX_CONVERGENCE = 0.6;
 // A line is evidence if it spans this much of the axis, at this fraction of the other axis from it.
 const MIN_SPAN_FRACTION = 0.6;
 const MIN_OFFSET_FRACTION = 0.15;
-// How far the end of a line may miss its place, as a fraction of the plot: lens and paper errors.
+// How far lens and paper may displace the end of a line, as a fraction of the plot.
 const LINE_TOLERANCE = 0.003;
 // In pixels at the detail scale. Renderers round the positions of ticks to whole pixels.
 const TICK_TOLERANCE_PX = 1.2;
+// A crisp line has no residual, but its position is not exact.
 const MIN_LINE_ERROR_PX = 0.05;
 // Of the axis. Its traced ends can fall short of its first and last ticks.
 const TICK_SEARCH_MARGIN = 0.05;
@@ -79,7 +80,7 @@ function listLineEstimates(lines, { ray, crossRay }) {
     ) {
       return [];
     }
-    // Ink beyond the plot, such as the page's edge, counts for no more than the plot's own frame.
+    // The frame's far side counts most. Ink beyond it, such as the page's edge, counts for less.
     const leverage = Math.min(1, span) * Math.min(Math.abs(offset), 1 / Math.abs(offset));
     const errorPx = Math.max(line.residualPx, MIN_LINE_ERROR_PX / line.scale);
     return {

@@ -10,7 +10,7 @@ import {
 } from '../../measure/matrix';
 import { measureAngleDeg, measureLength } from './segment';
 
-const BYTES_PER_PIXEL = 4;
+export const BYTES_PER_PIXEL = 4;
 const GREEN_OFFSET = 1;
 
 /** Returns the projection in which `segment` runs from left to right at y = `halfHeight`. */

@@ -1,3 +1,4 @@
+import { findMaxBy } from '../statistics';
 import { convertCornerToPoint, convertPointToCorner } from './corner';
 import { findLineNear } from './findLineNear';
 import { findLines } from './findLines';
@@ -6,21 +7,20 @@ import { computeDetailScale } from './scales';
 import { computeSearchRegion } from './searchRegion';
 import { intersectLines, listSides, measureDistance } from './segment';
 import { validateCorners } from './validateCorners';
-import { findMaxBy } from '../statistics';
 
 // With its labels, a figure is about this much larger on each side than its plot area.
 const FIGURE_MARGIN_FRACTION = 0.15;
 // A corner with no ink is placed by eye, and may be off by this fraction of the diagonal.
 const MAX_INFERRED_SHIFT_FRACTION = 0.1;
 
-const getCyclic = (items, index) => items[(index + items.length) % items.length];
+const getCyclicItem = (items, index) => items[(index + items.length) % items.length];
 
 /**
  * Returns `vertices` with the one opposite the two axes moved to where the perspective puts it, or
  * null if no two adjacent `sideLines` have ink or the perspective is unknown.
  */
 function inferOppositeVertex(bitmap, { vertices, sideLines, region }) {
-  const listAxes = index => [getCyclic(sideLines, index - 1), sideLines[index]];
+  const listAxes = index => [getCyclicItem(sideLines, index - 1), sideLines[index]];
   const originIndex = findMaxBy(
     [0, 1, 2, 3].filter(index => !listAxes(index).includes(null)),
     index => Math.min(...listAxes(index).map(axis => axis.contrast)),
@@ -31,15 +31,12 @@ function inferOppositeVertex(bitmap, { vertices, sideLines, region }) {
   const lines = ['horizontal', 'vertical'].flatMap(direction =>
     findLines(bitmap, region, direction),
   );
-  const perspective = estimatePerspective(bitmap, {
-    axes: listAxes(originIndex),
-    lines,
-  });
+  const perspective = estimatePerspective(bitmap, { axes: listAxes(originIndex), lines });
   if (!perspective) {
     return null;
   }
-  const axisVertices = [-1, 0, 1].map(offset => getCyclic(vertices, originIndex + offset));
-  const tapped = getCyclic(vertices, originIndex + 2);
+  const axisVertices = [-1, 0, 1].map(offset => getCyclicItem(vertices, originIndex + offset));
+  const tapped = getCyclicItem(vertices, originIndex + 2);
   const maxShiftPx = MAX_INFERRED_SHIFT_FRACTION * measureDistance(vertices[originIndex], tapped);
   const inferred = computeBoundingQuad(perspective, axisVertices).find(
     vertex => measureDistance(vertex, tapped) <= maxShiftPx,
@@ -63,7 +60,9 @@ export function refineCorners(sourceBitmap, { corners, reachPx }) {
     findLineNear(sourceBitmap, side, { reachPx, detailScale }),
   );
   const sides = sideLines.map((line, index) => line ?? tappedSides[index]);
-  const vertices = sides.map((side, index) => intersectLines(side, getCyclic(sides, index - 1)));
+  const vertices = sides.map((side, index) =>
+    intersectLines(side, getCyclicItem(sides, index - 1)),
+  );
   const inferredVertices = sideLines.includes(null)
     ? inferOppositeVertex(sourceBitmap, { vertices, sideLines, region })
     : null;

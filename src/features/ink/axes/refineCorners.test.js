@@ -40,7 +40,7 @@ test.each(['box', 'panel'])('any taps within reach move to the corners of a %s',
   );
 });
 
-test('the fourth corner of an L frame is inferred from the ticks, even beyond the reach', async () => {
+test('the fourth corner of an L frame is inferred from the ticks, beyond the reach', async () => {
   const bitmap = await drawAxes({ frame: SKEWED_FRAME, style: 'open' });
   const corners = simulateTaps([
     [0, 0],

@@ -9,17 +9,17 @@ import { traceAxis } from './traceAxis';
 // decade of a log axis, so that some of the axis is clear of minor ticks.
 const WINDOW_RADIUS_PX = 192;
 
-/** Returns the point of the tick on `axis` that a tap in the middle of `window` means, or null. */
-function findTappedTick(bitmap, { axis, window, reachPx }) {
-  const tap = interpolatePoint(window, 0.5);
+/** Returns the tick on `axis` that a tap in the middle of `searchWindow` selects, or null. */
+function findTappedTick(bitmap, { axis, searchWindow, reachPx }) {
+  const tap = interpolatePoint(searchWindow, 0.5);
   const projectOnAxis = point => interpolatePoint(axis, measureFraction(axis, point));
-  const span = { start: projectOnAxis(window.start), end: projectOnAxis(window.end) };
+  const span = { start: projectOnAxis(searchWindow.start), end: projectOnAxis(searchWindow.end) };
   const ticks = findTicks(bitmap, axis, span).map(tick => ({
     ...tick,
     offset: ((measureFraction(span, tick.point) - 0.5) * measureLength(span)) / reachPx,
     isInReach: measureDistance(tick.point, tap) <= reachPx,
   }));
-  return selectTick(ticks)?.point ?? null;
+  return selectTick(ticks);
 }
 
 /**
@@ -29,16 +29,16 @@ function findTappedTick(bitmap, { axis, window, reachPx }) {
 export function snapAnchor(workingBitmap, { point: { px, py }, reachPx, axisKind }) {
   const detailScale = computeDetailScale(workingBitmap.width, workingBitmap.height);
   const radiusPx = WINDOW_RADIUS_PX / detailScale;
-  const window =
+  const searchWindow =
     axisKind === 'x'
       ? { start: [px - radiusPx, py], end: [px + radiusPx, py] }
       : { start: [px, py - radiusPx], end: [px, py + radiusPx] };
   const options = { reachPx, detailScale };
   for (const findAxis of [traceAxis, findLevelAxis]) {
-    const axis = findAxis(workingBitmap, window, options);
-    const tickPoint = axis && findTappedTick(workingBitmap, { axis, window, reachPx });
-    if (tickPoint) {
-      return { px: tickPoint[0], py: tickPoint[1] };
+    const axis = findAxis(workingBitmap, searchWindow, options);
+    const tick = axis && findTappedTick(workingBitmap, { axis, searchWindow, reachPx });
+    if (tick) {
+      return { px: tick.point[0], py: tick.point[1] };
     }
   }
   return null;

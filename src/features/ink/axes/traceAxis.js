@@ -14,13 +14,13 @@ const MIN_EDGE_COVERAGE = 0.8;
 const DISTANCE_PENALTY = 0.4;
 
 /**
- * Returns the strongest line that runs along the segment `window`, give or take a few degrees, and
+ * Returns the strongest line that runs along `searchWindow`, give or take a few degrees, and
  * passes within `reachPx` of its middle. Returns null if there is none.
  */
-export function traceAxis(bitmap, window, { reachPx, detailScale }) {
+export function traceAxis(bitmap, searchWindow, { reachPx, detailScale }) {
   const measureRelativeDistance = line =>
-    Math.abs(measureOffset(line, interpolatePoint(window, 0.5))) / reachPx;
-  const candidates = traceLinesAlong(bitmap, window, {
+    Math.abs(measureOffset(line, interpolatePoint(searchWindow, 0.5))) / reachPx;
+  const candidates = traceLinesAlong(bitmap, searchWindow, {
     reachPx,
     detailScale,
     minLengthFraction: MIN_LENGTH_FRACTION,
