@@ -13,7 +13,39 @@ class SequentialIndexedDbAdapter extends IncrementalIndexedDbAdapter {
   }
 }
 
-export const browserDatabase = createDatabaseAdapter(LokiJSAdapter, {
+const isDeletion = ([type]) => type === 'destroyPermanently';
+
+/**
+ * LokiJS stores every index again on each save, and shifts a whole table for each row that it removes.
+ * With 40,000 points that stalls edits and deletions, so this drops the indices and removes in bulk.
+ */
+class LargeTableLokiAdapter extends LokiJSAdapter {
+  constructor(options) {
+    super(options);
+    this.updateCollections(collection => (collection.binaryIndices = {}));
+  }
+
+  updateCollections(updateCollection) {
+    this.unsafeExecute({ loki: loki => loki.collections.forEach(updateCollection) }, () => {});
+  }
+
+  batch(operations, callback) {
+    this.updateCollections(collection => {
+      const rows = operations
+        .filter(operation => isDeletion(operation) && operation[1] === collection.name)
+        .map(([, , id]) => collection.by('id', id));
+      if (rows.length > 0) {
+        collection.remove(rows.length === 1 ? rows[0] : rows);
+      }
+    });
+    super.batch(
+      operations.filter(operation => !isDeletion(operation)),
+      callback,
+    );
+  }
+}
+
+export const browserDatabase = createDatabaseAdapter(LargeTableLokiAdapter, {
   dbName: 'curvelift',
   useWebWorker: false,
   useIncrementalIndexedDB: true,

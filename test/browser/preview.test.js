@@ -13,6 +13,12 @@ async function takePhoto(options) {
   return app;
 }
 
+async function reloadAfterSave({ page }) {
+  // The browser's database writes to IndexedDB on a timer.
+  await page.waitForTimeout(2000);
+  await page.reload();
+}
+
 test('a project, its image and its points survive a reload', async () => {
   const app = await takePhoto();
   for (const step of [2, 3, 4]) {
@@ -24,13 +30,23 @@ test('a project, its image and its points survive a reload', async () => {
     await app.tapFinger(await locateSampleValue(app, -1.8, x, 90));
   }
   const boxBefore = await app.getImageBox();
-  // The browser's database writes to IndexedDB on a timer.
-  await app.page.waitForTimeout(1000);
-  await app.page.reload();
+  await reloadAfterSave(app);
   await app.page.getByText('Digitize · 1 series').tap();
 
   expect(await app.getImageBox()).toEqual(boxBefore);
   expect(await app.getButton('Series 1 · 3').count()).toBe(1);
+});
+
+test('a deleted project stays deleted after a reload', async () => {
+  const app = await takePhoto();
+  await app.waitForStep(2);
+  await app.pressButton('Projects');
+  await app.page.getByRole('button', { name: 'Menu for' }).tap();
+  await app.page.getByRole('menuitem', { name: 'Delete' }).tap();
+  await app.pressButton('Delete');
+  await reloadAfterSave(app);
+
+  expect(await app.page.getByText('No plots').textContent()).toBe('No plots yet');
 });
 
 describe('with a mouse alone', () => {

@@ -1,8 +1,8 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { ErrorText } from '../../components/ErrorText';
 import { MutedText } from '../../components/MutedText';
-import { TextField } from '../../components/TextField';
 import { SPACING } from '../../components/theme/tokens';
+import { FormTextField } from '../workspace/step/textForm';
 import { AnchorValueField, ScaleControl } from './CalibrationFields';
 
 const MIN_VALUE_FIELD_WIDTH_DP = 104;
@@ -23,12 +23,12 @@ export function AxisFields({ kind, form, textForm, onFocusAnchor }) {
   return (
     <View style={styles.group}>
       <View style={styles.row}>
-        <TextField
+        <FormTextField
           label={titleLabel}
           style={styles.title}
           {...textForm.getFieldProps(titleLabel)}
         />
-        <TextField
+        <FormTextField
           label={unitLabel}
           autoCapitalize="none"
           style={styles.unit}

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { selectAxes } from '../workspace/selectors';
-import { useTextForm } from '../workspace/step/useTextForm';
+import { useTextForm } from '../workspace/step/textForm';
 import { validateAxisTitle, validateAxisUnit } from '../workspace/textRules';
 import { updateAxis } from '../workspace/workspaceSlice';
 

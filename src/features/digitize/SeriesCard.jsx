@@ -1,22 +1,31 @@
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { Card } from '../../components/Card';
+import { DeleteDialog } from '../../components/DeleteDialog';
 import { ErrorText } from '../../components/ErrorText';
 import { IconButton } from '../../components/IconButton';
 import { MutedText } from '../../components/MutedText';
 import { SwitchRow } from '../../components/SwitchRow';
-import { TextField } from '../../components/TextField';
 import { formatCount } from '../../components/formatCount';
 import { SPACING } from '../../components/theme/tokens';
-import { ColorSwatch } from './ColorDialog';
+import { FormTextField } from '../workspace/step/textForm';
+import { deleteSeries, updateSeries } from '../workspace/workspaceSlice';
+import { ColorDialog, ColorSwatch } from './ColorDialog';
 
-export function SeriesCard({
-  series,
-  seriesNumber,
-  labelForm,
-  onPickColor,
-  onChangeOrder,
-  onDelete,
-}) {
+export const SeriesCard = memo(function SeriesCard({ series, seriesNumber, ...labelFieldProps }) {
+  const dispatch = useDispatch();
+  // 'color', 'delete' or null.
+  const [openDialog, setOpenDialog] = useState(null);
+  const closeDialog = () => setOpenDialog(null);
+  const editSeries = changes => dispatch(updateSeries({ id: series.id, changes }));
+  const pointCountText = formatCount(series.points.length, 'point');
+
+  function selectColor(color) {
+    editSeries({ color });
+    closeDialog();
+  }
+
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -24,32 +33,43 @@ export function SeriesCard({
           color={series.color}
           label={`Colour of series ${seriesNumber}`}
           icon="palette-outline"
-          onPress={onPickColor}
+          onPress={() => setOpenDialog('color')}
         />
-        <TextField
+        <FormTextField
           label={`Name of series ${seriesNumber}`}
           selectTextOnFocus
           style={styles.field}
-          {...labelForm.getFieldProps(series.id)}
+          {...labelFieldProps}
         />
         <IconButton
           icon="trash-can-outline"
           label={`Delete series ${seriesNumber}`}
-          onPress={onDelete}
+          onPress={() => setOpenDialog('delete')}
         />
       </View>
-      <ErrorText message={labelForm.getError(series.id)} />
+      <ErrorText message={labelFieldProps.error} />
       <View style={[styles.row, styles.details]}>
-        <MutedText>{formatCount(series.points.length, 'point')}</MutedText>
+        <MutedText>{pointCountText}</MutedText>
         <SwitchRow
           label="Keep drawing order"
           value={series.keepDrawingOrder}
-          onChange={onChangeOrder}
+          onChange={keepDrawingOrder => editSeries({ keepDrawingOrder })}
         />
       </View>
+      {openDialog === 'color' && (
+        <ColorDialog series={series} onDismiss={closeDialog} onSelect={selectColor} />
+      )}
+      {openDialog === 'delete' && (
+        <DeleteDialog
+          name={series.label}
+          message={`The series and its ${pointCountText} will be removed. This can't be undone.`}
+          onCancel={closeDialog}
+          onDelete={() => dispatch(deleteSeries(series.id))}
+        />
+      )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: SPACING.md, paddingBottom: SPACING.xs },

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { TextField } from '../../../components/TextField';
 import { normalizeText } from '../textRules';
 
 /**
@@ -29,18 +30,37 @@ export function useTextForm(fields) {
   return {
     isValid: !editedKeys.some(getError),
     getError,
+    /** The props of a `FormTextField`. They stay equal while another field is edited. */
     getFieldProps: key => ({
+      fieldKey: key,
       value: drafts[key]?.text ?? fields[key].value,
-      hasError: Boolean(getError(key)),
-      onChangeText(text) {
-        const initialValue = drafts[key]?.initialValue ?? fields[key].value;
-        setDrafts(previous => ({ ...previous, [key]: { text, initialValue } }));
-      },
-      onBlur() {
-        if (!getError(key)) {
-          setDrafts(previous => ({ ...previous, [key]: null }));
-        }
-      },
+      error: getError(key),
+      setDrafts,
     }),
   };
+}
+
+export function FormTextField({ fieldKey, value, error, setDrafts, ...props }) {
+  function handleChangeText(text) {
+    setDrafts(drafts => ({
+      ...drafts,
+      [fieldKey]: { initialValue: value, ...drafts[fieldKey], text },
+    }));
+  }
+
+  function handleBlur() {
+    if (!error) {
+      setDrafts(drafts => ({ ...drafts, [fieldKey]: null }));
+    }
+  }
+
+  return (
+    <TextField
+      value={value}
+      hasError={Boolean(error)}
+      onChangeText={handleChangeText}
+      onBlur={handleBlur}
+      {...props}
+    />
+  );
 }
