@@ -1,6 +1,6 @@
 // Turns the mouse wheel and a right-button drag into the two-finger gestures that the app knows.
+import { SURFACE_SELECTOR } from './preventBrowserGestures';
 
-const SURFACE_SELECTOR = '[data-testid="canvas-surface"]';
 const CONTACT_OFFSET_PX = 8;
 const FIRST_POINTER_ID = 1000;
 const ZOOM_PER_WHEEL_PIXEL = 0.002;

@@ -3,6 +3,7 @@ import { App } from '../src/App';
 import { createBrowserServices } from './createBrowserServices';
 import { emulatePinchWithMouse } from './emulatePinchWithMouse';
 import { loadFonts } from './loadFonts';
+import { preventBrowserGestures } from './preventBrowserGestures';
 
 const [{ services }] = await Promise.all([
   createBrowserServices(new URLSearchParams(location.search)),
@@ -10,4 +11,5 @@ const [{ services }] = await Promise.all([
 ]);
 
 emulatePinchWithMouse();
+preventBrowserGestures();
 createRoot(document.getElementById('root')).render(<App services={services} />);

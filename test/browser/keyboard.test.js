@@ -1,3 +1,4 @@
+import { UNCALIBRATED } from './support/sceneProjects';
 import { buildSampleProject, openSeededProject } from './support/seededApp';
 import { setUpBrowser } from './support/setUpBrowser';
 
@@ -8,6 +9,17 @@ function isUncovered(element) {
   const { x, y, width, height } = element.getBoundingClientRect();
   return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
 }
+
+test('placing an anchor focuses its value field', async () => {
+  const app = await openSeededProject(
+    getBrowser(),
+    buildSampleProject({ ...UNCALIBRATED, step: 5 }),
+  );
+  await app.tapFinger(await app.locateValue(0, 0));
+  await app.waitForFrames();
+
+  expect(await app.page.locator(':focus').getAttribute('aria-label')).toBe('Value at X1');
+});
 
 // The browser has no keyboard; each size is what a phone's keyboard leaves of its screen.
 describe.each([

@@ -2,6 +2,7 @@
 import { createRoot } from 'react-dom/client';
 import { createBrowserServices } from '../../../dev/createBrowserServices';
 import { loadFonts } from '../../../dev/loadFonts';
+import { preventBrowserGestures } from '../../../dev/preventBrowserGestures';
 import '../../../dev/preview.css';
 import { renderSamplePlot } from '../../../dev/samples/renderSamplePlot';
 import { App } from '../../../src/App';
@@ -41,4 +42,5 @@ function mountApp() {
   );
 }
 
+preventBrowserGestures();
 window.harness = { parameters, services, CanvasKit, storeProjects, mountApp };
