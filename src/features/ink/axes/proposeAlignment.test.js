@@ -90,9 +90,9 @@ describe('a photo taken at an angle', () => {
 
   test('is rectified when one corner is a right angle by chance', async () => {
     const frame = [
-      [130, 120],
-      [820, 170],
-      [880, 640],
+      [105, 140],
+      [800, 170],
+      [870, 603],
       [130, 640],
     ];
     const bitmap = await drawAxes({ frame, ticks: [] });
