@@ -19,7 +19,7 @@ const MIN_MATCH_SCORE = 0.35;
 const CONVINCING_SCORE = 0.8;
 const MIN_RADIUS_FRACTION = 0.55;
 
-// The scan also stops at a smaller radius once a crowd has given this many matches, to bound its time.
+// The scan of a patch also stops once a crowd has given this many matches, to bound its time.
 const MAX_MATCH_COUNT = 130;
 
 /** Returns, for the 32 centres from `index` on, whether there is ink `near` to `far` steps away. */
@@ -144,19 +144,11 @@ function isConvincing({ patch, shape, column, row, score }) {
   );
 }
 
-/**
- * Returns the placements of the templates that have ink all along their outline and paper outside
- * much of it, and may come within `reachPx` of the pyramid's centre. A match is an outline
- * { patch, shape, column, row, radius, deformation }, in samples, with a `score` from 0 to 1.
- */
-export function scanMarkers({ base, overview }, reachPx) {
-  const scans = [
-    ...OVERVIEW_TEMPLATE_GROUPS.map(group => ({ patch: overview, group })),
-    ...BASE_TEMPLATE_GROUPS.map(group => ({ patch: base, group })),
-  ];
+/** Scans `groups`, largest first. Returns the matches and the smallest radius still of interest. */
+function scanPatch(patch, groups, reachPx, initialMinRadiusPx) {
   let matches = [];
-  let minRadiusPx = 0;
-  for (const { patch, group } of scans) {
+  let minRadiusPx = initialMinRadiusPx;
+  for (const group of groups) {
     const radiusPx = group.radius * patch.sampleSizePx;
     if (radiusPx < minRadiusPx || matches.length > MAX_MATCH_COUNT) {
       break;
@@ -167,5 +159,16 @@ export function scanMarkers({ base, overview }, reachPx) {
     }
     matches = matches.concat(groupMatches);
   }
-  return matches;
+  return { matches, minRadiusPx };
+}
+
+/**
+ * Returns the placements of the templates that have ink all along their outline and paper outside
+ * much of it, and may come within `reachPx` of the pyramid's centre. A match is an outline
+ * { patch, shape, column, row, radius, deformation }, in samples, with a `score` from 0 to 1.
+ */
+export function scanMarkers({ base, overview }, reachPx) {
+  const large = scanPatch(overview, OVERVIEW_TEMPLATE_GROUPS, reachPx, 0);
+  const small = scanPatch(base, BASE_TEMPLATE_GROUPS, reachPx, large.minRadiusPx);
+  return large.matches.concat(small.matches);
 }

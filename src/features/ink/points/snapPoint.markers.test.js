@@ -64,6 +64,21 @@ describe('snapPoint on a marker', () => {
     expectNear(await snapOnPlot([triangle], { tap: nearTarget(3, 5) }), TARGET, 1);
   });
 
+  it('finds a marker at the end of a line among dense grid lines', async () => {
+    const gridLines = [-28, -16, -6, 2, 9].map(deltaX =>
+      createLine({
+        through: nearTarget(deltaX, 0),
+        angleDeg: 90,
+        color: '#b0b0b0',
+        strokeWidth: 2,
+      }),
+    );
+    const color = '#4c72b0';
+    const line = createPolyline([nearTarget(-100, 0), TARGET], { color, strokeWidth: 3 });
+    const layers = [...gridLines, line, createMarker({ center: TARGET, color })];
+    expectNear(await snapOnPlot(layers, { tap: nearTarget(-5, 1) }), TARGET, 0.5);
+  });
+
   it('prefers a pale marker to the axis that it touches', async () => {
     const axis = createLine({ through: nearTarget(0, 7), angleDeg: 0, strokeWidth: 1.5 });
     const layers = [axis, createMarker({ center: TARGET, color: '#f8766d' })];
