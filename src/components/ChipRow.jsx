@@ -5,7 +5,7 @@ import { SPACING } from './theme/tokens';
 import { useLayoutSize } from './useLayoutSize';
 
 // How much of the previous chip stays in view, to show that the row scrolls.
-const PREVIOUS_CHIP_PEEK_DP = 32;
+const PREVIOUS_CHIP_VISIBLE_DP = 32;
 
 const RowChip = memo(function RowChip({ id, onSelect, onMeasure, ...chipProps }) {
   return (
@@ -37,7 +37,7 @@ export function ChipRow({ chips, selectedId, style, onSelect }) {
     .reduce((offset, { id }) => offset + (widthsById[id] ?? 0) + SPACING.sm, 0);
 
   useEffect(() => {
-    scrollView.current.scrollTo({ x: Math.max(0, selectedOffset - PREVIOUS_CHIP_PEEK_DP) });
+    scrollView.current.scrollTo({ x: Math.max(0, selectedOffset - PREVIOUS_CHIP_VISIBLE_DP) });
   }, [selectedOffset, size]);
 
   return (

@@ -34,7 +34,13 @@ const useStyles = createStylesHook(colors => ({
   below: { flexShrink: 1, maxHeight: '48%', borderTopWidth: 1 },
   beside: { width: SIDE_PANEL_WIDTH_DP, maxWidth: '50%', borderLeftWidth: 1 },
   unbounded: { maxHeight: '100%' },
-  content: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

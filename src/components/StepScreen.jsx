@@ -12,13 +12,13 @@ const MIN_STACKED_HEIGHT_DP = 460;
 const MIN_SIDE_BY_SIDE_HEIGHT_DP = 260;
 
 /** The layout of every step: header, step bar, content, and a panel if there is a `footer`. */
-export function StepScreen({ header, stepBar, banner, panel, footer, children }) {
+export function StepScreen({ header, stepBar, banner, panel, footer, hasCanvas = true, children }) {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const [size, onLayout] = useLayoutSize();
   const { height } = size ?? frame;
   const isWide = frame.width >= MIN_SIDE_BY_SIDE_WIDTH_DP;
-  const isBeside = isWide && Boolean(panel);
+  const isBeside = isWide && Boolean(panel) && (hasCanvas || frame.width > frame.height);
   const isShort = height < (isWide ? MIN_SIDE_BY_SIDE_HEIGHT_DP : MIN_STACKED_HEIGHT_DP);
   // An open keyboard covers the bottom inset.
   const bottomInset = Math.max(0, insets.bottom - (frame.height - height));

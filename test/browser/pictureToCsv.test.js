@@ -129,7 +129,7 @@ describe('a tilted semi-log plot, cropped, rotated, cropped again and zoomed', (
   });
 });
 
-test('simulated sloppy taps on a generated photo give a median error under 0.1% of the span', async () => {
+test('simulated imprecise taps on a generated photo give a median error under 0.1% of the span', async () => {
   const casePath = `${__dirname}/../../bench/corpus/photo-05-line-markers`;
   const { width, height, frame, axes, taps, series } = JSON.parse(readFileSync(`${casePath}.json`));
   const app = await startProject(`${casePath}.jpg`);

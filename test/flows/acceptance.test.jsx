@@ -54,6 +54,7 @@ test('a denied camera offers Settings, and "Choose picture" still works', async 
   expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
   expect(getButton('Open Settings')).toBeEnabled();
   await pressButton('Choose picture');
+  await waitForCanvas();
   expect(await waitForStep(2)).toBeOnTheScreen();
 });
 

@@ -1,14 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { readReadout, renderCanvasStep, tapImage } from '../support/canvasActions';
+import { readReadout, renderCanvasStep, tapImage, waitForCanvas } from '../support/canvasActions';
 import { failOperations } from '../support/createTestDevice';
 import { buildProject } from '../support/projectBuilders';
-import {
-  getButton,
-  pressButton,
-  readTable,
-  renderProject,
-  waitForStep,
-} from '../support/screenActions';
+import { getButton, pressButton, readTable, renderProject } from '../support/screenActions';
 
 const project = buildProject({ series: [{ label: 'A', values: [[1.5, 2.25]] }] });
 
@@ -188,7 +182,7 @@ test('a new project starts from the last-used decimals', async () => {
   await screen.findByText('New plot');
   await pressButton('New plot');
   await pressButton('Take photo');
-  await waitForStep(2);
+  await waitForCanvas();
 
   expect(await device.loadStoredProject()).toMatchObject({
     step: 2,

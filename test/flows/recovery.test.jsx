@@ -70,6 +70,17 @@ test('with both images lost, the results can still be exported', async () => {
   expect(getButton('Share')).toBeEnabled();
 });
 
+test('with the source lost, the geometry cannot be changed', async () => {
+  const atAlign = { ...project, step: 3 };
+  const device = await renderApp({ projects: [atAlign] });
+  await device.services.images.removeImage(project.imagePath);
+  await openStoredProject(atAlign);
+  await screen.findByText('The picture is missing');
+  await pressButton('Skip');
+
+  expect(await device.loadStoredProject()).toEqual({ ...project, step: 4 });
+});
+
 test('a database that will not open shows an error screen, and opens whole later', async () => {
   const device = await prepareDevice({ projects: [project] });
   failOperations(device, 'openAdapter');

@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { USER_PHOTO_PATH } from '../standIns/createPickerStandIn';
+import { waitForCanvas } from '../support/canvasActions';
 import { failOperations } from '../support/createTestDevice';
 import { drawPng } from '../support/drawPng';
 import { buildProject } from '../support/projectBuilders';
 import { renderApp } from '../support/renderApp';
-import { pressButton, renderProject, waitForStep } from '../support/screenActions';
+import { pressButton, renderProject } from '../support/screenActions';
 
 describe('for a new plot', () => {
   let device;
@@ -78,7 +79,7 @@ describe('for a new plot', () => {
 
   test("the user's own photo is left in place", async () => {
     await pressButton('Choose picture');
-    await waitForStep(2);
+    await waitForCanvas();
 
     expect(device.fileSystem.entries.has(USER_PHOTO_PATH)).toBe(true);
   });
@@ -92,7 +93,7 @@ describe('for a project with points', () => {
     await pressButton('Take photo');
     expect(screen.getByText('Changing this will clear anchors and points.')).toBeOnTheScreen();
     await pressButton('Clear');
-    await waitForStep(2);
+    await waitForCanvas();
 
     expect(await device.loadStoredProject()).toMatchObject({
       furthestStep: 2,

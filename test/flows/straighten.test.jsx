@@ -75,7 +75,7 @@ test('a skipped proposal stays skipped on a later visit', async () => {
   expect(screen.getByText('Not straightened')).toBeOnTheScreen();
 });
 
-test('step 6 straightens a lean, and carries the marks along', async () => {
+test('step 6 straightens a tilt, and carries the marks along', async () => {
   const project = buildProject({
     step: 6,
     furthestStep: 9,
@@ -95,7 +95,7 @@ test('step 6 straightens a lean, and carries the marks along', async () => {
   ]);
 });
 
-test('sloppy corner and anchor taps on a photo taken at an angle read its center as (5, 50)', async () => {
+test('imprecise corner and anchor taps on a photo taken at an angle read its center as (5, 50)', async () => {
   const device = await renderFrame(PERSPECTIVE_FRAME);
   await pressButton('Corners');
   await waitForCanvas();

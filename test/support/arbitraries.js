@@ -24,7 +24,7 @@ export const axisValuesArbitrary = fc
   });
 
 /** Text rich in the characters that matter to CSV readers, spreadsheets and file systems. */
-export const hostileTextArbitrary = fc.string({
+export const specialTextArbitrary = fc.string({
   unit: fc.constantFrom(...'ab1 ,;"\'#=+-@\t\r\n/\\:*?<>|.%µ°é日😀', '\ud83d', '\u202e', '\0'),
   maxLength: 20,
 });

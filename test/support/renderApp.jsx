@@ -47,7 +47,7 @@ export async function prepareDevice({ projects = [], imageBytes, ...deviceOption
   return device;
 }
 
-export async function launchApp(device) {
+async function launchApp(device) {
   render(<App services={device.services} />);
   await screen.findByText('New plot');
 }

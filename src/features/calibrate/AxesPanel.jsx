@@ -3,8 +3,8 @@ import { ChipRow } from '../../components/ChipRow';
 import { ErrorText } from '../../components/ErrorText';
 import { MutedText } from '../../components/MutedText';
 import { SPACING, TEXT_STYLES } from '../../components/theme/tokens';
+import { formatExactValue } from '../measure/parseNumber';
 import { AnchorValueField, ScaleControl } from './CalibrationFields';
-import { formatAnchorValue } from './anchors';
 
 function createAnchorChip(anchor, index, anchors) {
   const { name, value, point, error, isComplete } = anchor;
@@ -17,7 +17,7 @@ function createAnchorChip(anchor, index, anchors) {
     return { ...chip, icon: 'alert-circle-outline', hasError: true };
   }
   return isComplete
-    ? { ...chip, icon: 'check', label: `${name} = ${formatAnchorValue(value)}` }
+    ? { ...chip, icon: 'check', label: `${name} = ${formatExactValue(value)}` }
     : chip;
 }
 

@@ -15,11 +15,13 @@ function hitTestAnchors(anchors, position, radiusPx) {
 
 /** Step 5: places `anchor`. No other anchor can be grabbed, so Y1 can go on top of X1. */
 export function createPlaceAnchorTool({ anchor, bitmap, isSnapEnabled, onPlace }) {
-  const snap = isSnapEnabled ? tap => snapAnchor(bitmap, { ...tap, axisKind: anchor.kind }) : null;
+  const snapTap = isSnapEnabled
+    ? tap => snapAnchor(bitmap, { ...tap, axisKind: anchor.kind })
+    : null;
   return {
     hitTest: (position, radiusPx) => hitTestAnchors([anchor], position, radiusPx),
     preview: (gesture, previousDraft) =>
-      previewPlacement(gesture, previousDraft, { imageSize: bitmap, snap }),
+      previewPlacement(gesture, previousDraft, { imageSize: bitmap, snapTap }),
     commit: draft => onPlace(toWorkingPoint(draft.position)),
   };
 }

@@ -11,14 +11,3 @@ export const ANCHORS = [
   { name: 'Y1', kind: 'y', pointField: 'p1', valueField: 'v1', location: 'bottom of the Y axis' },
   { name: 'Y2', kind: 'y', pointField: 'p2', valueField: 'v2', location: 'top of the Y axis' },
 ];
-
-const MAX_PLAIN_TEXT_LENGTH = 7;
-
-/** Returns exact text for a stored value: "4e12" rather than twelve zeros. */
-export function formatAnchorValue(value) {
-  const plainText = String(value);
-  const exponentText = value.toExponential().replace('+', '');
-  return plainText.length > Math.max(MAX_PLAIN_TEXT_LENGTH, exponentText.length)
-    ? exponentText
-    : plainText;
-}

@@ -1,15 +1,15 @@
 import { useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { parseNumber } from '../measure/parseNumber';
+import { formatExactValue, parseNumber } from '../measure/parseNumber';
 import { isAxisValid, validateAxis } from '../measure/validateAxis';
 import { getWorkingProjection } from '../workspace/project';
 import { selectProject } from '../workspace/selectors';
 import { updateAxis } from '../workspace/workspaceSlice';
-import { ANCHORS, formatAnchorValue } from './anchors';
+import { ANCHORS } from './anchors';
 
 // A draft is an axis's calibration with `v1` and `v2` as typed text.
 function createDraft({ kind, scale, p1, v1, p2, v2 }) {
-  const formatValue = value => (value === null ? '' : formatAnchorValue(value));
+  const formatValue = value => (value === null ? '' : formatExactValue(value));
   return { kind, scale, p1, p2, v1: formatValue(v1), v2: formatValue(v2) };
 }
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { hostileTextArbitrary } from '../../../test/support/arbitraries';
+import { specialTextArbitrary } from '../../../test/support/arbitraries';
 import { createTestDevice, failOperations } from '../../../test/support/createTestDevice';
 import { createFileName } from '../export/createFileName';
 
@@ -40,7 +40,7 @@ test('the sheet gets an encoded file URL in the cache, the type and the name', a
 
 test('any project name arrives as its file name, with its text', async () => {
   await fc.assert(
-    fc.asyncProperty(hostileTextArbitrary.map(createFileName), async fileName => {
+    fc.asyncProperty(specialTextArbitrary.map(createFileName), async fileName => {
       await shareText(fileName, 'µ😀');
       expect(device.receivedFiles.pop()).toEqual({ fileName, text: 'µ😀' });
     }),

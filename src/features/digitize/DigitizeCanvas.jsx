@@ -27,7 +27,7 @@ export function DigitizeCanvas({ ref, draftStore }) {
   const tool = createPointTool({
     points,
     imageSize: image,
-    snap: usePointSnap(bitmap, points),
+    snapTap: usePointSnap(bitmap, points),
     onAdd: point => dispatch(addPointWithinLimit(point)),
     onSelect: id => dispatch(setSelectedPoint(id)),
     onMove: point => dispatch(movePoint(point)),

@@ -29,6 +29,7 @@ export function LabelsScreen({ step }) {
   return (
     <WorkspaceStep
       step={step}
+      hasCanvas={false}
       isValid={labelForm.isValid}
       panel={
         <MutedText>Rows are sorted by x. Keep the drawing order for loops and steps.</MutedText>

@@ -10,7 +10,7 @@ import { selectActiveSeries, selectSeriesList } from '../workspace/selectors';
 import { setActiveSeries } from '../workspace/workspaceSlice';
 import { addSeriesWithinLimit } from './digitizeThunks';
 
-const TYPICAL_CHIP_WIDTH_DP = 124;
+const TYPICAL_CHIP_WIDTH_DP = 118;
 
 export function SeriesSwitcher() {
   const dispatch = useDispatch();
@@ -26,7 +26,7 @@ export function SeriesSwitcher() {
     suffix: `· ${points.length}`,
     dotColor: color,
   }));
-  const isCrowded =
+  const isOverflowing =
     size !== null && (chips.length + 1) * TYPICAL_CHIP_WIDTH_DP * fontScale > size.width;
   const newSeriesProps = {
     icon: 'plus',
@@ -37,7 +37,7 @@ export function SeriesSwitcher() {
   return (
     <View style={styles.row} onLayout={onLayout}>
       <ChipRow chips={chips} selectedId={activeId} style={styles.chips} onSelect={handleSelect} />
-      {isCrowded ? (
+      {isOverflowing ? (
         <IconButton variant="tonal" {...newSeriesProps} />
       ) : (
         <Chip {...newSeriesProps} />

@@ -13,7 +13,7 @@ const SELECT_RADIUS_DP = 4;
 const DUPLICATE_RADIUS_DP = 0.25;
 
 /** Adds, selects, moves and deletes the `points` of the active series. */
-export function createPointTool({ points, imageSize, snap, onAdd, onSelect, onMove, onDelete }) {
+export function createPointTool({ points, imageSize, snapTap, onAdd, onSelect, onMove, onDelete }) {
   function hitTest(position, radiusPx) {
     const point = findNearestPoint(points, position, radiusPx);
     return point && { id: point.id, position: fromWorkingPoint(point) };
@@ -30,7 +30,7 @@ export function createPointTool({ points, imageSize, snap, onAdd, onSelect, onMo
     ) {
       return { type: 'select', ...target };
     }
-    const placement = previewPlacement(gesture, previousDraft, { imageSize, snap });
+    const placement = previewPlacement(gesture, previousDraft, { imageSize, snapTap });
     if (!placement) {
       return null;
     }

@@ -4,7 +4,7 @@ import { runAfterPaint } from '../../components/waitForPaint';
 import { describeSeriesInk, snapPoint } from '../ink/points/snapPoint';
 import { selectSettings } from '../workspace/settingsSlice';
 
-/** Returns `snap({ point, reachPx })` for the series with `points`, or null while Snap is off. */
+/** Returns `snapTap({ point, reachPx })` for the series with `points`, or null while Snap is off. */
 export function usePointSnap(bitmap, points) {
   const isActive = useSelector(selectSettings).isSnapEnabled && bitmap !== null;
 

@@ -22,7 +22,7 @@ import { createFileName } from './createFileName';
 const MIN_FILE_WIDTH_DP = 128;
 
 // How far the touch target of "Format" extends above and below its line of text.
-const LINK_OVERHANG_DP = (TOUCH_TARGET_DP - TEXT_STYLES.caption.lineHeight) / 2;
+const LINK_OVERFLOW_DP = (TOUCH_TARGET_DP - TEXT_STYLES.caption.lineHeight) / 2;
 
 /** The upper row of the export panel: the file, its format and its decimals. */
 export function ExportSummary() {
@@ -72,12 +72,12 @@ export function ExportSummary() {
 
 const useStyles = createStylesHook(colors => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: SPACING.sm },
-  file: { flexGrow: 1, flexShrink: 1, paddingBottom: LINK_OVERHANG_DP },
+  file: { flexGrow: 1, flexShrink: 1, paddingBottom: LINK_OVERFLOW_DP },
   details: { flexDirection: 'row', alignItems: 'center' },
   link: {
     justifyContent: 'center',
     minHeight: TOUCH_TARGET_DP,
-    marginVertical: -LINK_OVERHANG_DP,
+    marginVertical: -LINK_OVERFLOW_DP,
     paddingHorizontal: SPACING.xs,
   },
   linkText: { color: colors.primary, fontFamily: FONTS.semiBold },

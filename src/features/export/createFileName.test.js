@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { hostileTextArbitrary } from '../../../test/support/arbitraries';
+import { specialTextArbitrary } from '../../../test/support/arbitraries';
 import { createFileName } from './createFileName';
 
 test.each([
@@ -20,7 +20,7 @@ test('80 emoji are cut to 200 bytes, between code points', () => {
 
 test('any name gives a visible .csv file with no forbidden character', () => {
   fc.assert(
-    fc.property(hostileTextArbitrary, projectName => {
+    fc.property(specialTextArbitrary, projectName => {
       expect(createFileName(projectName)).toMatch(/^(?![. ])[^/\\:*?"<>|\p{Cc}\p{Cs}]+\.csv$/u);
     }),
   );

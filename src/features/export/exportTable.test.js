@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {
   axisValuesArbitrary,
   createUniformArbitrary,
-  hostileTextArbitrary,
+  specialTextArbitrary,
 } from '../../../test/support/arbitraries';
 import { buildProject } from '../../../test/support/projectBuilders';
 import { formatNumber } from '../measure/numberFormat';
@@ -143,10 +143,10 @@ describe('for any labels, scales and magnitudes', () => {
     py: createUniformArbitrary(0, 700),
   });
   const axisArbitrary = fc
-    .tuple(axisValuesArbitrary, hostileTextArbitrary, hostileTextArbitrary)
+    .tuple(axisValuesArbitrary, specialTextArbitrary, specialTextArbitrary)
     .map(([values, title, unit]) => ({ ...values, title, unit }));
   const seriesArbitrary = fc.record({
-    label: hostileTextArbitrary,
+    label: specialTextArbitrary,
     keepDrawingOrder: fc.constant(true),
     points: fc.array(pointArbitrary, { minLength: 1, maxLength: 5 }),
   });

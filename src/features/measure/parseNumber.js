@@ -2,6 +2,7 @@
 
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻';
 const SUPERSCRIPT_EQUIVALENTS = '0123456789+-';
+const MAX_PLAIN_TEXT_LENGTH = 8;
 const FULL_WIDTH_OFFSET = 0xfee0;
 
 const PLAIN_DECIMAL = /^-?\d+(\.\d+)?$/;
@@ -69,6 +70,15 @@ function parseDecimal(decimalText, exponent = '0') {
   return Number(`${integer}.${fraction}e${exponent}`);
 }
 
+/** Returns text that reads back as `value`: "4e12" rather than twelve zeros. */
+export function formatExactValue(value) {
+  const plainText = String(value);
+  const exponentText = value.toExponential().replace('+', '');
+  return plainText.length > Math.max(MAX_PLAIN_TEXT_LENGTH, exponentText.length)
+    ? exponentText
+    : plainText;
+}
+
 /**
  * Returns { value, echo } or { refusal, message }. `echo` shows how the text was read ("= 0.001"),
  * and is null for a plain decimal.
@@ -90,5 +100,5 @@ export function parseNumber(text) {
   }
   const value = sign === '-' && magnitude !== 0 ? -magnitude : magnitude;
   const isPlain = PLAIN_DECIMAL.test(text.trim()) && !THOUSANDS_WITH_POINT.test(normalized);
-  return { value, echo: isPlain ? null : `= ${value}` };
+  return { value, echo: isPlain ? null : `= ${formatExactValue(value)}` };
 }

@@ -57,7 +57,8 @@ export function reviseGeometry(sourceSize, geometry, changes) {
     return revised;
   }
   const realigned = { ...revised, crop2: null };
-  return 'crop1' in changes
-    ? realigned
-    : { ...realigned, crop2: transferFineCrop(sourceSize, geometry, realigned) };
+  const hasSameFirstCrop = isSameGeometry(geometry, { ...geometry, crop1: revised.crop1 });
+  return hasSameFirstCrop
+    ? { ...realigned, crop2: transferFineCrop(sourceSize, geometry, realigned) }
+    : realigned;
 }

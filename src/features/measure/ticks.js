@@ -51,11 +51,11 @@ function labelTicks(values) {
 export function computeTicks(scale, { min, max }, { length, minSpacing, characterWidth }) {
   const listValues = scale === 'log10' ? listLogTickValues : listLinearTickValues;
   const measureLabel = ({ label }) => (label.length + LABEL_GAP_CHARACTERS) * characterWidth;
-  const haveRoom = ticks => ticks.length * Math.max(0, ...ticks.map(measureLabel)) <= length;
+  const fitsAxisLength = ticks => ticks.length * Math.max(0, ...ticks.map(measureLabel)) <= length;
 
   const maxTickCount = Math.max(MIN_TICK_COUNT, Math.round(length / minSpacing));
   const candidates = Array.from({ length: maxTickCount }, (_, index) =>
     labelTicks(listValues(min, max, maxTickCount - index)),
   ).filter(ticks => ticks.length >= 2);
-  return candidates.find(haveRoom) ?? candidates.pop() ?? [];
+  return candidates.find(fitsAxisLength) ?? candidates.pop() ?? [];
 }

@@ -34,8 +34,11 @@ function CropSize({ savedRect, draftStore }) {
 export function CropScreen({ step }) {
   const isFineCrop = step === STEPS.fineCrop;
   const cropField = isFineCrop ? 'crop2' : 'crop1';
-  const { geometry, editGeometry, leaveStep, completeStep, dialog } = useGeometryEditor(step);
   const stepImage = useStepImage(loadSourceImage);
+  const { geometry, editGeometry, leaveStep, completeStep, dialog } = useGeometryEditor(
+    step,
+    stepImage,
+  );
   const image = useAlignedImage(stepImage, isFineCrop ? geometry : DEFAULT_GEOMETRY);
   const draftStore = useDraftStore();
 

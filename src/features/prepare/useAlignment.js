@@ -17,6 +17,7 @@ function selectNeedsProposal(state) {
 export function useAlignment(stepImage) {
   const { geometry, editGeometry, leaveStep, completeStep, dialog } = useGeometryEditor(
     STEPS.align,
+    stepImage,
   );
   const [searchOutcome, setSearchOutcome] = useState(null);
   const [isNextPending, setIsNextPending] = useState(false);

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isSameGeometry, reviseGeometry } from '../measure/reviseGeometry';
 import { getSourceSize, hasMarks } from '../workspace/project';
@@ -10,18 +10,17 @@ import { setGeometry, visitStep } from '../workspace/workspaceSlice';
  * The geometry that `step` shows. Edits are saved at once, unless the project has anchors or points:
  * then they stay pending until the step is left, which asks what becomes of the marks.
  */
-export function useGeometryEditor(step) {
+export function useGeometryEditor(step, stepImage) {
   const dispatch = useDispatch();
   const project = useSelector(selectProject);
   const [pendingChanges, setPendingChanges] = useState({});
   const [confirmation, setConfirmation] = useState(null);
 
-  const geometry = useMemo(
-    () => reviseGeometry(getSourceSize(project), project.geometry, pendingChanges),
-    [project, pendingChanges],
-  );
+  // Without the source, a change would discard the working image, which is the only one left.
   const applyChanges = changes =>
-    reviseGeometry(getSourceSize(project), project.geometry, { ...pendingChanges, ...changes });
+    stepImage.status === 'missing'
+      ? project.geometry
+      : reviseGeometry(getSourceSize(project), project.geometry, { ...pendingChanges, ...changes });
 
   function editGeometry(changes) {
     if (hasMarks(project)) {
@@ -48,7 +47,7 @@ export function useGeometryEditor(step) {
   }
 
   return {
-    geometry,
+    geometry: applyChanges({}),
     editGeometry,
     leaveStep,
     completeStep: changes => leaveStep(() => dispatch(visitStep(step + 1)), changes),

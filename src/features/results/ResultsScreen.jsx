@@ -66,6 +66,7 @@ export function ResultsScreen({ step }) {
   return (
     <WorkspaceStep
       step={step}
+      hasCanvas={false}
       panel={segment === 'table' && <ExportSummary />}
       footer={segment === 'table' && <ExportButtons />}
     >

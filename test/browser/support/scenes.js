@@ -18,20 +18,21 @@ async function dragCropCorner(app) {
 
 // Faults, which run in the page.
 const failSaves = () => window.harness.parameters.set('database', 'full');
-const stallWrites = () =>
+const suspendWrites = () =>
   Object.assign(window.harness.services.files, {
     writeFile: () => new Promise(() => {}),
     copyFile: () => new Promise(() => {}),
   });
-const stallImages = () =>
+const suspendImageLoads = () =>
   Object.assign(window.harness.services.images, { loadBitmap: () => new Promise(() => {}) });
-const loseImages = () =>
+const simulateMissingImages = () =>
   Object.assign(window.harness.services.images, { loadBitmap: () => Promise.resolve(null) });
-const failImages = () =>
+const failImageLoads = () =>
   Object.assign(window.harness.services.images, {
     loadBitmap: () => Promise.reject(new Error('simulated failure')),
   });
-const breakScreens = () => Object.assign(window.harness.services.system, { addBackListener: null });
+const injectScreenError = () =>
+  Object.assign(window.harness.services.system, { addBackListener: null });
 
 const MENU = 'Menu for Drug clearance';
 const CORNER_TAPS = [tapValue(0, 100), tapValue(10, 100), tapValue(10, 0), tapValue(0, 0)];
@@ -55,7 +56,7 @@ export const SCENES = {
   },
   about: { actions: ['About'] },
   'error-database': { query: '?database=broken', text: "Your plots can't be opened" },
-  'error-screen': { fault: breakScreens, actions: ['New plot'], text: 'Something went wrong' },
+  'error-screen': { fault: injectScreenError, actions: ['New plot'], text: 'Something went wrong' },
   source: { actions: ['New plot'] },
   'source-denied': {
     query: '?deny=camera',
@@ -67,7 +68,7 @@ export const SCENES = {
     actions: ['New plot', 'Take photo'],
     text: "couldn't be saved",
   },
-  'source-busy': { fault: stallWrites, actions: ['New plot', 'Take photo'], text: 'Importing' },
+  'source-busy': { fault: suspendWrites, actions: ['New plot', 'Take photo'], text: 'Importing' },
   'source-replace': { project: { step: 1, furthestStep: 9 }, actions: ['Take photo'] },
   crop: { project: { ...UNCALIBRATED, step: 2 }, actions: [dragCropCorner] },
   'crop-warning': {
@@ -117,9 +118,13 @@ export const SCENES = {
     actions: [tapValue(9, 20)],
     text: 'Not saved',
   },
-  'image-busy': { project: { step: 7 }, fault: stallImages },
-  'image-missing': { project: { step: 7 }, fault: loseImages, text: 'The picture is missing' },
-  'image-failed': { project: { step: 2 }, fault: failImages, text: "couldn't be prepared" },
+  'image-busy': { project: { step: 7 }, fault: suspendImageLoads },
+  'image-missing': {
+    project: { step: 7 },
+    fault: simulateMissingImages,
+    text: 'The picture is missing',
+  },
+  'image-failed': { project: { step: 2 }, fault: failImageLoads, text: "couldn't be prepared" },
   labels: { project: { step: 8 } },
   'labels-empty': { project: { step: 8, series: [] } },
   'labels-extreme': {
@@ -132,7 +137,7 @@ export const SCENES = {
   'table-empty': { project: { series: [] } },
   'table-extreme': {
     project: { ...EXTREME, decimals: 10 },
-    fault: stallWrites,
+    fault: suspendWrites,
     actions: ['Share'],
   },
   'table-format': { project: EXTREME, actions: ['Format'] },

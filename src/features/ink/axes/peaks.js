@@ -42,7 +42,7 @@ export function computeStrokeResponse(profile, radius) {
  * Returns the change of luminance across each sample, where it persists beyond the width of a
  * stroke. Strokes up to 2 × `radius` wide give 0.
  */
-export function computeEdgeResponse(profile, radius) {
+function computeEdgeResponse(profile, radius) {
   const response = new Int16Array(profile.length);
   const nearRadius = radius - 1;
   const farRadius = 2 * radius;

@@ -16,6 +16,7 @@ export function FitsView({ axes, seriesList, selection }) {
 
   return (
     <ChartPage
+      heightFraction={0.38}
       header={<ChipRow chips={seriesChips} selectedId={series.id} onSelect={setSeriesId} />}
       chartProps={{ axes, seriesList: chartSeries, fit }}
     >

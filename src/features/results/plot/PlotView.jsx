@@ -21,7 +21,10 @@ function LegendEntry({ symbol, label }) {
 export function PlotView({ axes, seriesList, overlay }) {
   const { colors } = useTheme();
   return (
-    <ChartPage chartProps={{ axes, seriesList, hasLines: true, fit: overlay?.fit }}>
+    <ChartPage
+      heightFraction={0.48}
+      chartProps={{ axes, seriesList, hasLines: true, fit: overlay?.fit }}
+    >
       <View style={styles.legend}>
         {seriesList.length === 0 && (
           <MutedText variant="body">No points yet. Add them at step 7.</MutedText>

@@ -24,21 +24,21 @@ export function findNearestPoint(points, { cx, cy }, radiusPx) {
 
 /**
  * Returns the draft { position, snappedPoint } of a new mark, or null off the image. Only a tap
- * snaps. `snap({ point, reachPx })`, which is null while Snap is off, runs once per gesture, so the
+ * snaps. `snapTap({ point, reachPx })`, which is null while Snap is off, runs once per gesture, so the
  * mark lands where the loupe showed it.
  */
-export function previewPlacement(gesture, previousDraft, { imageSize, snap }) {
+export function previewPlacement(gesture, previousDraft, { imageSize, snapTap }) {
   const reachPx = SNAP_REACH_DP * gesture.pixelsPerDp;
   const position = clampToContent(gesture.position, imageSize);
   if (measureContentDistance(position, gesture.position) > reachPx) {
     return null;
   }
-  if (!gesture.isTap || !snap) {
+  if (!gesture.isTap || !snapTap) {
     return { position };
   }
   const snappedPoint =
     previousDraft?.snappedPoint === undefined
-      ? snap({ point: toWorkingPoint(position), reachPx })
+      ? snapTap({ point: toWorkingPoint(position), reachPx })
       : previousDraft.snappedPoint;
   return { position: snappedPoint ? fromWorkingPoint(snappedPoint) : position, snappedPoint };
 }
