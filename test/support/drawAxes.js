@@ -10,7 +10,7 @@ import {
 } from '../../src/features/measure/matrix';
 import { loadSkia } from './loadSkia';
 
-export const PICTURE_SIZE = { width: 1000, height: 750 };
+const PICTURE_SIZE = { width: 1000, height: 750 };
 
 /** The vertices of an upright plot area, clockwise from the top left. */
 export const UPRIGHT_FRAME = [

@@ -4,7 +4,7 @@ import { decodeBitmap } from '../../src/features/device/bitmap';
 import { toRadians } from '../../src/features/measure/matrix';
 
 // As wide as a screenshot, and low so that it is quick to encode.
-export const PLOT_SIZE = { width: 1000, height: 160 };
+const PLOT_SIZE = { width: 1000, height: 160 };
 
 // Values of react-native-skia's enums.
 const IMAGE_FORMAT_JPEG = 3;
