@@ -31,7 +31,6 @@ function MeasuredCanvas({
   marginDp = SPACING.sm,
   markColor = CANVAS_COLORS.mark,
   hasLoupe = false,
-  isOverlayExpensive = false,
   draftStore: sharedDraftStore,
   renderOverlay,
   renderDraft,
@@ -56,8 +55,8 @@ function MeasuredCanvas({
   });
   useImperativeHandle(ref, () => ({ getPixelsPerDp: () => 1 / viewport.scale }), [viewport]);
 
-  // During a pinch, an expensive overlay is transformed and not redrawn.
-  const drawnViewport = useFrozenValue(viewport, isOverlayExpensive && phase === 'pinching');
+  // During a pinch, the overlay is only transformed; it is redrawn when the pinch ends.
+  const drawnViewport = useFrozenValue(viewport, phase === 'pinching');
   const overlay = useMemo(
     () => renderOverlay?.({ viewport: drawnViewport, size }),
     [renderOverlay, drawnViewport, size],

@@ -3,8 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { loadWorkingImage } from '../workspace/imageThunks';
 import { CalibrationOverlay } from '../workspace/marking/CalibrationOverlay';
 import { MarkingCanvas } from '../workspace/marking/MarkingCanvas';
-import { countPoints } from '../workspace/project';
-import { selectActiveSeries, selectAxes, selectSeriesList } from '../workspace/selectors';
+import { selectActiveSeries, selectAxes } from '../workspace/selectors';
 import { useStepImage } from '../workspace/step/useStepImage';
 import { movePoint, setSelectedPoint } from '../workspace/workspaceSlice';
 import { PointsOverlay } from './PointsOverlay';
@@ -13,14 +12,10 @@ import { createPointTool } from './pointTool';
 import { useDeletePoint } from './useDeletePoint';
 import { usePointSnap } from './usePointSnap';
 
-// Up to this many points can be redrawn on every frame of a pinch.
-const MAX_LIVE_POINT_COUNT = 200;
-
 export function DigitizeCanvas({ ref, draftStore }) {
   const dispatch = useDispatch();
   const axes = useSelector(selectAxes);
   const { points, color } = useSelector(selectActiveSeries);
-  const totalPointCount = useSelector(state => countPoints(selectSeriesList(state)));
   const stepImage = useStepImage(loadWorkingImage);
   const { bitmap, image } = stepImage;
 
@@ -56,7 +51,6 @@ export function DigitizeCanvas({ ref, draftStore }) {
       markColor={color}
       tool={tool}
       draftStore={draftStore}
-      isOverlayExpensive={totalPointCount > MAX_LIVE_POINT_COUNT}
       renderOverlay={renderOverlay}
     />
   );

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { ContentScrollView } from '../../components/ContentScrollView';
@@ -10,9 +11,13 @@ import { validateSeriesLabel } from '../workspace/textRules';
 import { updateSeries, visitStep } from '../workspace/workspaceSlice';
 import { SeriesCard } from './SeriesCard';
 
+// Enough to fill a phone's screen. The other cards are rendered after the first paint.
+const INITIAL_CARD_COUNT = 5;
+
 export function LabelsScreen({ step }) {
   const dispatch = useDispatch();
   const seriesList = useSelector(selectSeriesList);
+  const cardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
 
   function createLabelField({ id, label }) {
     const otherLabels = seriesList.filter(other => other.id !== id).map(other => other.label);
@@ -52,7 +57,7 @@ export function LabelsScreen({ step }) {
         </EmptyState>
       ) : (
         <ContentScrollView>
-          {seriesList.map((series, index) => (
+          {seriesList.slice(0, cardCount).map((series, index) => (
             <SeriesCard
               key={series.id}
               series={series}

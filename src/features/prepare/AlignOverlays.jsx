@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { HaloPath } from '../../components/ImageCanvas/HaloPath';
 import { SvgLayer } from '../../components/ImageCanvas/SvgLayer';
@@ -9,7 +10,7 @@ const GRID_SPACING_DP = 32;
 const VERTEX_RADIUS_DP = 9;
 
 /** A level grid, fixed to the screen, to compare the plot's axes with. */
-export function GridOverlay({ size }) {
+export const GridOverlay = memo(function GridOverlay({ size }) {
   const listOffsets = length =>
     Array.from({ length: length / GRID_SPACING_DP }, (_, index) => (index + 1) * GRID_SPACING_DP);
   const path = [
@@ -21,7 +22,7 @@ export function GridOverlay({ size }) {
       <Path d={path} stroke={CANVAS_COLORS.grid} strokeWidth={0.5} />
     </SvgLayer>
   );
-}
+});
 
 /** Rings at the content points `vertices`, joined by lines. */
 export function PolylineOverlay({ vertices, isClosed, hasError, viewport, size }) {

@@ -15,10 +15,13 @@ import { useAlignment } from './useAlignment';
 
 const VIEW_ONLY_TOOL = { preview: () => null };
 
-const renderGrid = ({ size }) => <GridOverlay size={size} />;
-
-const renderLevelLine = ({ draft, ...view }) =>
-  draft && <PolylineOverlay vertices={[draft.start, draft.position]} {...view} />;
+// The grid is in the draft layer, which unlike the overlay stays fixed to the screen during a pinch.
+const renderGuides = ({ draft, ...view }) => (
+  <>
+    <GridOverlay size={view.size} />
+    {draft && <PolylineOverlay vertices={[draft.start, draft.position]} {...view} />}
+  </>
+);
 
 export function AlignScreen({ step }) {
   const stepImage = useStepImage(loadSourceImage);
@@ -101,8 +104,7 @@ export function AlignScreen({ step }) {
         tool={
           isLeveling ? createLevelTool({ rotationDeg, onLevel: applyRotation }) : VIEW_ONLY_TOOL
         }
-        renderOverlay={renderGrid}
-        renderDraft={renderLevelLine}
+        renderDraft={renderGuides}
       />
       {alignment.dialog}
     </WorkspaceStep>
