@@ -52,6 +52,14 @@ test("a palm beside a pen leaves only the pen's point", async () => {
   expect(await readValues()).toEqual([expect.closeTo(5, 2), expect.closeTo(80, 1)]);
 });
 
+test('a long-press deletes the point under it', async () => {
+  await app.sendTouches('touchStart', [await app.locateValue(8, 61.2)]);
+  await app.page.getByText('Point deleted').waitFor();
+  await app.sendTouches('touchEnd', []);
+
+  expect(await countAddedPoints()).toBe(-1);
+});
+
 test('the center of the loupe shows the pixel under the contact', async () => {
   await app.sendTouches('touchStart', [blankPosition]);
   const image = await app.getImageBox();

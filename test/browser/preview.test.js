@@ -66,6 +66,18 @@ describe('with a mouse alone', () => {
     });
   });
 
+  test('swiping a row reveals its actions and does not open it', async () => {
+    await app.pressButton('Projects');
+    const { x, y } = await app.page.getByText('no series yet').boundingBox();
+    await app.page.mouse.move(x + 150, y);
+    await app.page.mouse.down();
+    await app.page.mouse.move(x - 50, y, { steps: 10 });
+    await app.page.mouse.up();
+    await app.pressButton('Rename');
+
+    expect(await app.page.getByRole('textbox').inputValue()).toMatch(/^Plot /);
+  });
+
   test('the wheel zooms', async () => {
     await app.page.mouse.wheel(0, -600);
     await app.waitForFrames();

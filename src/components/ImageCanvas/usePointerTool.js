@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { PointerType, usePanGesture } from 'react-native-gesture-handler';
+import { runAfterPaint } from '../waitForPaint';
 import { INITIAL_POINTER_STATE, stepPointerMachine } from './pointerMachine';
 import { toContentPoint, toScreenPoint } from './viewport';
 
@@ -7,6 +8,19 @@ export const HOLD_DURATION_MS = 600;
 
 // Half a fingertip: the distance from which a drag or a long-press takes hold of a mark.
 const GRAB_RADIUS_DP = 22;
+
+/**
+ * Calls `onHold` after the hold duration, and returns a function that cancels it. The extra frame lets
+ * a lift that was queued while JavaScript was busy arrive first, so that a tap never deletes.
+ */
+function startHoldTimer(onHold) {
+  let cancelFrame;
+  const timeout = setTimeout(() => (cancelFrame = runAfterPaint(onHold)), HOLD_DURATION_MS);
+  return () => {
+    clearTimeout(timeout);
+    cancelFrame?.();
+  };
+}
 
 function findTarget(tool, viewport, screenPosition) {
   const hit = tool.hitTest?.(
@@ -43,7 +57,7 @@ function toContentGesture(viewport, { target, start, position, isTap }) {
  */
 export function usePointerTool({ tool, viewport, draftStore, onPinch, onPhaseChange }) {
   const machineState = useRef(INITIAL_POINTER_STATE);
-  const holdTimeout = useRef(null);
+  const cancelHoldTimer = useRef(null);
   const [holdPosition, setHoldPosition] = useState(null);
 
   const previewGesture = gesture =>
@@ -66,7 +80,7 @@ export function usePointerTool({ tool, viewport, draftStore, onPinch, onPhaseCha
     },
     armHold() {
       setHoldPosition(machineState.current.primary.target.position);
-      holdTimeout.current = setTimeout(() => sendEvent.current({ type: 'hold' }), HOLD_DURATION_MS);
+      cancelHoldTimer.current = startHoldTimer(() => sendEvent.current({ type: 'hold' }));
     },
   };
 
@@ -76,7 +90,7 @@ export function usePointerTool({ tool, viewport, draftStore, onPinch, onPhaseCha
     const { state, effects } = stepPointerMachine(machineState.current, { ...event, target });
     machineState.current = state;
     if (state.phase !== previousPhase) {
-      clearTimeout(holdTimeout.current);
+      cancelHoldTimer.current?.();
       setHoldPosition(null);
       onPhaseChange(state.phase);
     }
@@ -88,7 +102,7 @@ export function usePointerTool({ tool, viewport, draftStore, onPinch, onPhaseCha
   useLayoutEffect(() => {
     sendEvent.current = handleEvent;
   });
-  useEffect(() => () => clearTimeout(holdTimeout.current), []);
+  useEffect(() => () => cancelHoldTimer.current?.(), []);
 
   const gestureConfig = useMemo(() => {
     const createTouchHandler = type => event =>

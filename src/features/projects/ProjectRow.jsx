@@ -21,38 +21,40 @@ export const ProjectRow = memo(function ProjectRow({ summary, isBusy, onAction }
   const date = formatChangeDate(summary.updatedAt, new Date());
   const handleAction = type => onAction(type, summary);
 
-  return (
-    <SwipeActions onAction={handleAction}>
-      <Card style={styles.card}>
-        <Pressable
-          role="button"
-          aria-label={`${name}, ${details}, ${date}`}
-          style={({ pressed }) => [styles.summary, pressed && PRESSED_STYLE]}
-          onPress={() => handleAction('open')}
-        >
-          <Thumbnail imagePath={summary.thumbnailPath} />
-          <View style={styles.texts}>
-            <Text variant="heading" numberOfLines={2}>
-              {name}
-            </Text>
-            <MutedText>{details}</MutedText>
-            <View style={styles.track}>
-              <View style={[styles.progress, { flex: furthestStep }]} />
-              <View style={{ flex: STEP_TITLES.length - furthestStep }} />
-            </View>
-            <MutedText>{date}</MutedText>
+  // The row is disabled once swiped, so that the release of the swipe does not open it.
+  const renderRow = isSwiped => (
+    <Card style={styles.card}>
+      <Pressable
+        role="button"
+        disabled={isSwiped}
+        aria-label={`${name}, ${details}, ${date}`}
+        style={({ pressed }) => [styles.summary, pressed && PRESSED_STYLE]}
+        onPress={() => handleAction('open')}
+      >
+        <Thumbnail imagePath={summary.thumbnailPath} />
+        <View style={styles.texts}>
+          <Text variant="heading" numberOfLines={2}>
+            {name}
+          </Text>
+          <MutedText>{details}</MutedText>
+          <View style={styles.track}>
+            <View style={[styles.progress, { flex: furthestStep }]} />
+            <View style={{ flex: STEP_TITLES.length - furthestStep }} />
           </View>
-        </Pressable>
-        <View style={styles.menu}>
-          {isBusy ? (
-            <Spinner label="Working" />
-          ) : (
-            <ProjectMenu projectName={name} onAction={handleAction} />
-          )}
+          <MutedText>{date}</MutedText>
         </View>
-      </Card>
-    </SwipeActions>
+      </Pressable>
+      <View style={styles.menu}>
+        {isBusy ? (
+          <Spinner label="Working" />
+        ) : (
+          <ProjectMenu projectName={name} onAction={handleAction} />
+        )}
+      </View>
+    </Card>
   );
+
+  return <SwipeActions renderRow={renderRow} onAction={handleAction} />;
 });
 
 const useStyles = createStylesHook(colors => ({

@@ -10,8 +10,8 @@ import { PROJECT_ACTIONS } from './projectActions';
 const ACTIONS_WIDTH_DP = 240;
 const MAX_LABEL_FONT_SCALE = 1.2;
 
-/** Reveals the project actions when `children` is swiped to the left. */
-export function SwipeActions({ onAction, children }) {
+/** Reveals the project actions when `renderRow(isRevealed)` is swiped to the left. */
+export function SwipeActions({ onAction, renderRow }) {
   const styles = useStyles();
   const { colors } = useTheme();
   // Covered buttons are not rendered, so that a screen reader does not find them.
@@ -54,7 +54,7 @@ export function SwipeActions({ onAction, children }) {
         </View>
       )}
     >
-      <View style={isRevealed && styles.inert}>{children}</View>
+      {renderRow(isRevealed)}
     </Swipeable>
   );
 }
@@ -74,7 +74,5 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.primaryContainer,
   },
-  // The release that ends a swipe must not also press the row.
-  inert: { pointerEvents: 'none' },
   destructive: { backgroundColor: colors.errorContainer },
 }));

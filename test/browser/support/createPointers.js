@@ -45,14 +45,9 @@ export function createPointers(session) {
         ]),
       ),
 
-    async tapFinger(point) {
-      await sendTouches('touchStart', [point]);
-      await sendTouches('touchEnd', []);
-    },
-
-    async tapPen(point) {
-      await sendPen('mousePressed', point);
-      await sendPen('mouseReleased', point);
-    },
+    // The lift is sent without waiting, so that a busy machine cannot stretch a tap into a long-press.
+    tapFinger: point =>
+      Promise.all([sendTouches('touchStart', [point]), sendTouches('touchEnd', [])]),
+    tapPen: point => Promise.all([sendPen('mousePressed', point), sendPen('mouseReleased', point)]),
   };
 }

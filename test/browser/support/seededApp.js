@@ -41,7 +41,7 @@ export async function loadSeededPage(browser, { projects = [], ...options }) {
     mountApp: () => app.page.evaluate(() => window.harness.mountApp()),
     locateValue: (x, y) => app.locatePixel(locateSamplePoint(x, y), SAMPLE_SIZE.width),
     async openProject({ name, step }) {
-      await app.page.getByText(name, { exact: true }).click();
+      await app.page.getByText(name, { exact: true }).tap();
       await app.waitForStep(step);
     },
   };
