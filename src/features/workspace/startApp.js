@@ -7,6 +7,7 @@ export function startApp() {
     await Promise.all([repository.openDatabase(), dispatch(loadSettings())]);
     // Awaited, because the file of an import in progress would look like an orphan.
     await removeOrphanImages(services.images, repository);
-    await services.share.removeExpiredExports();
+    // Not awaited: it never rejects, and the first screen does not depend on it.
+    services.share.removeExpiredExports();
   };
 }
