@@ -47,16 +47,20 @@ export function listRectVertices({ x, y, w, h }) {
   ];
 }
 
-function computeBounds(matrix, rect) {
-  const vertices = listRectVertices(rect).map(([x, y]) => applyMatrix(matrix, x, y));
-  const xs = vertices.map(([x]) => x);
-  const ys = vertices.map(([, y]) => y);
+/** Returns the smallest rectangle that holds the [x, y] `points`. */
+export function computeBoundingRect(points) {
+  const xs = points.map(([x]) => x);
+  const ys = points.map(([, y]) => y);
   const x = Math.min(...xs);
   const y = Math.min(...ys);
   return { x, y, w: Math.max(...xs) - x, h: Math.max(...ys) - y };
 }
 
-function intersectRects(first, second) {
+function computeBounds(matrix, rect) {
+  return computeBoundingRect(listRectVertices(rect).map(([x, y]) => applyMatrix(matrix, x, y)));
+}
+
+export function intersectRects(first, second) {
   const x = Math.max(first.x, second.x);
   const y = Math.max(first.y, second.y);
   const right = Math.min(first.x + first.w, second.x + second.w);

@@ -2,7 +2,10 @@ import {
   MAX_ROTATION_DEG,
   MIN_CROP_PX,
   computeAlignedProjection,
+  computeBoundingRect,
   computeTransferMatrix,
+  createFullRect,
+  intersectRects,
 } from './geometry';
 import { applyMatrix } from './matrix';
 
@@ -33,17 +36,10 @@ function transferFineCrop(sourceSize, geometry, realigned) {
     applyMatrix(matrix, w / 2, h),
     applyMatrix(matrix, 0, h / 2),
   ];
-  const xs = midpoints.map(([ax]) => Math.round(ax));
-  const ys = midpoints.map(([, ay]) => Math.round(ay));
-  const { width, height } = computeAlignedProjection(sourceSize, realigned);
-  const x = Math.max(0, Math.min(...xs));
-  const y = Math.max(0, Math.min(...ys));
-  const crop = {
-    x,
-    y,
-    w: Math.min(width, Math.max(...xs)) - x,
-    h: Math.min(height, Math.max(...ys)) - y,
-  };
+  const crop = intersectRects(
+    computeBoundingRect(midpoints.map(midpoint => midpoint.map(Math.round))),
+    createFullRect(computeAlignedProjection(sourceSize, realigned)),
+  );
   return Math.min(crop.w, crop.h) >= MIN_CROP_PX ? crop : null;
 }
 

@@ -35,8 +35,7 @@ export function useCornersTool(bitmap, projection) {
 
   function appendCorner(corner, reachPx) {
     const placed = [...corners, corner];
-    const canRefine =
-      isSnapEnabled && placed.length === CORNER_COUNT && !validateCorners(orderCorners(placed));
+    const canRefine = isSnapEnabled && placed.length === CORNER_COUNT;
     setCorners(
       canRefine ? refineCorners(bitmap, { corners: orderCorners(placed), reachPx }) : placed,
     );
